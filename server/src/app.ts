@@ -1,0 +1,51 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyHelmet from '@fastify/helmet';
+import { fastify } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { registerAuditRoutes } from './audit/routes';
+import { addAuthenticationHook } from './auth/permissions';
+import { registerSessionRoutes, registerSignInRoute } from './auth/routes';
+import type { App, Dependencies } from './dependencies';
+import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { createLoggerOptions } from './http/logging';
+import type { LogOptions } from './http/logging';
+import { registerPhotoRoutes } from './photos/routes';
+import { registerSetupRoutes } from './setup/routes';
+import { registerSyncRoutes } from './sync/routes';
+
+function registerPublicRoutes(app: App, dependencies: Dependencies): void {
+  app.get('/health', { logLevel: 'warn' }, (_request, reply) => reply.status(204).send());
+  registerSignInRoute(app, dependencies);
+}
+
+async function registerAuthenticatedRoutes(app: App, dependencies: Dependencies): Promise<void> {
+  addAuthenticationHook(app, dependencies);
+  registerAuditRoutes(app, dependencies);
+  await registerPhotoRoutes(app, dependencies);
+  registerSessionRoutes(app, dependencies);
+  registerSetupRoutes(app, dependencies);
+  registerSyncRoutes(app, dependencies);
+}
+
+export async function buildApp(dependencies: Dependencies, logOptions: LogOptions): Promise<App> {
+  const app = fastify({
+    logger: createLoggerOptions(logOptions),
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+
+  await app.register(fastifyHelmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  });
+  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  // Android's HTTP client has a disk cache, which must not hold or replay users' data.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  registerPublicRoutes(app, dependencies);
+  await app.register((scope: App) => registerAuthenticatedRoutes(scope, dependencies));
+  return app;
+}

@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './audit';
+export * from './certificates';
+export * from './jobRows';
+export * from './jobs';
+export * from './notifications';
+export * from './setup';
