@@ -1,0 +1,28 @@
+import fastifyCors from '@fastify/cors';
+import { runCommand } from '@fieldvouch/server/command';
+import { closeOnSignal, createServer } from '@fieldvouch/server/server';
+import { createDatabaseIfAbsent } from './databases';
+import { DEMO_PASSWORD, DEMO_USERS } from './demo/logins';
+import { seedDemoOrganisation } from './demo/seedDemoOrganisation';
+import { readDevelopmentConfig } from './environment';
+
+const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+await runCommand(async () => {
+  const config = readDevelopmentConfig();
+  await createDatabaseIfAbsent(config.databaseUrl);
+  const { app, dependencies } = await createServer(config, { level: 'warn' });
+  await app.register(fastifyCors, {
+    origin: PREVIEW_ORIGIN_PATTERN,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+  });
+  await seedDemoOrganisation(dependencies);
+  closeOnSignal(app);
+  await app.listen({ host: config.host, port: config.port });
+
+  console.log(`API ready at ${config.publicUrl}`);
+  console.log(`Test logins, all with the password ${DEMO_PASSWORD}:`);
+  for (const { email, displayName, role } of Object.values(DEMO_USERS)) {
+    console.log(`  ${email.padEnd(28)} ${role.padEnd(11)} ${displayName}`);
+  }
+});
