@@ -1,0 +1,70 @@
+import type {
+  Conflict,
+  Organisation,
+  PushItem,
+  PushMessageKind,
+  PushPayload,
+  SessionUser,
+} from '@fieldvouch/domain';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { recordColumns } from './columns';
+
+/** One row: the owner of this database file, and the position of their sync. */
+export const account = sqliteTable('account', {
+  userId: text().primaryKey(),
+  /** As the server last reported it, without any pending local edit. */
+  user: text({ mode: 'json' }).$type<SessionUser>().notNull(),
+  organisation: text({ mode: 'json' }).$type<Organisation>().notNull(),
+  cursor: text(),
+  /** Device time at which a pull last reached its final page. */
+  lastSyncedAt: text(),
+});
+
+export const outbox = sqliteTable(
+  'outbox',
+  {
+    sequence: integer().primaryKey({ autoIncrement: true }),
+    item: text({ mode: 'json' }).$type<PushItem>().notNull(),
+    rowId: text().notNull(),
+    jobId: text(),
+    /** The field being typed in. The next autosave of that field replaces an unsent entry. */
+    autosaveKey: text(),
+    /** The number of requests that carried the item, counted before each is sent. */
+    attempts: integer().notNull().default(0),
+    /** The `ApiErrorKind` of the last failed request. */
+    lastError: text(),
+    /** The server's rejection. Null while the entry is pending. */
+    conflict: text({ mode: 'json' }).$type<Conflict>(),
+  },
+  (table) => [
+    index('outbox_row_id_index').on(table.rowId),
+    index('outbox_job_id_index').on(table.jobId),
+  ],
+);
+
+/** Photo files that the server does not have yet. */
+export const photoUploads = sqliteTable('photo_uploads', {
+  photoId: text().primaryKey(),
+  jobId: text().notNull(),
+  /** Relative to the document directory. */
+  localPath: text().notNull(),
+  attempts: integer().notNull().default(0),
+  lastError: text(),
+  lastAttemptAt: text(),
+});
+
+export const pushMessages = sqliteTable('push_messages', {
+  ...recordColumns,
+  kind: text().$type<PushMessageKind>().notNull(),
+  payload: text({ mode: 'json' }).$type<PushPayload>().notNull(),
+  createdAt: text().notNull(),
+  isShown: integer({ mode: 'boolean' }).notNull().default(false),
+});
+
+/** Values that never leave the phone, such as the current step of a job. */
+export const localValues = sqliteTable('local_values', {
+  key: text().primaryKey(),
+  value: text({ mode: 'json' }).notNull(),
+  /** When set, the value is deleted together with that job. */
+  jobId: text(),
+});

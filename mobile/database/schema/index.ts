@@ -1,0 +1,4 @@
+export * from './device';
+export * from './jobRows';
+export * from './jobs';
+export * from './setup';

@@ -1,0 +1,45 @@
+import { pullResponseSchema, sessionUserSchema } from '@fieldvouch/domain';
+import type { PullResponse } from '@fieldvouch/domain';
+import { getAccount } from '@/database/queries/account';
+import { matchAnyValue } from '@/database/records';
+import { account, jobs } from '@/database/schema';
+import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
+import { runTransaction } from '../context';
+import type { ServiceContext } from '../context';
+import { reapplyPendingItems, replacePulledRows } from './applyPulledRows';
+import { pruneRecords } from './pruneRecords';
+
+function savePage(context: ServiceContext, page: PullResponse): void {
+  const { userId, clock } = context;
+  runTransaction(context, (transaction) => {
+    replacePulledRows(transaction, page.rows);
+    transaction
+      .update(jobs)
+      .set({ isRemoved: true })
+      .where(matchAnyValue(jobs.id, page.removedJobIds))
+      .run();
+    reapplyPendingItems(transaction, page.rows, userId);
+
+    const pulledUser = page.rows.users.find((user) => user.id === userId);
+    const user = pulledUser && sessionUserSchema.parse(pulledUser);
+    transaction.update(account).set({ cursor: page.cursor, user }).run();
+
+    if (!page.hasMore) {
+      pruneRecords(transaction, new Date(page.serverTime));
+      transaction.update(account).set({ lastSyncedAt: clock.now().toISOString() }).run();
+    }
+  });
+}
+
+/** Pulls every page since the stored cursor. Each page and its cursor are saved together. */
+export async function pullChanges(context: ServiceContext): Promise<void> {
+  let page: PullResponse;
+  do {
+    const params = { since: getAccount(context.database).cursor };
+    page = await context.apiClient.sendRequest(
+      { url: '/sync/pull', params, timeout: TRANSFER_TIMEOUT_MS },
+      pullResponseSchema,
+    );
+    savePage(context, page);
+  } while (page.hasMore);
+}
