@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useCommand } from '@/hooks/useCommand';
+import { usePermission } from '@/hooks/usePermission';
+import { useAdapters } from '@/hooks/useRuntime';
+import { useServiceContext } from '@/hooks/useSession';
+import type { CapturedPhoto } from '@/services/photos/photoFiles';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { CameraModal } from './CameraModal';
+
+interface Props {
+  /** Receives the stored file. May throw, which keeps the camera open and shows the error. */
+  onCapture: (photo: CapturedPhoto) => void;
+}
+
+/** Asks for the camera on first use and opens it. Shows "Camera needed" once it is denied. */
+export function AddPhotoButton({ onCapture }: Props): ReactNode {
+  const adapters = useAdapters();
+  const { location } = useServiceContext();
+  const { status, requestPermission } = usePermission('camera');
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  const openCommand = useCommand(async () => {
+    if ((await requestPermission()) !== 'granted') return;
+    Keyboard.dismiss();
+    // Requesting the fix now lets it arrive while the user aims.
+    void location.captureCoordinates();
+    setIsCameraOpen(true);
+  });
+
+  if (status === 'denied') {
+    return (
+      <Banner
+        tone="warning"
+        title="Camera needed"
+        message="To take photos, allow Fieldvouch to use the camera in Settings."
+        action={{ label: 'Open Settings', onPress: () => adapters.openAppSettings() }}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="camera-outline"
+        label="Add photo"
+        onPress={openCommand.run}
+      />
+      {isCameraOpen && <CameraModal onCapture={onCapture} onClose={() => setIsCameraOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+// The real component loads its font asynchronously, which updates state outside act().
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
