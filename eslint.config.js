@@ -61,6 +61,11 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },
+  // Playwright requires a destructuring pattern as a fixture's first parameter.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     name: 'source',
     files: ['**/*.{ts,tsx}'],

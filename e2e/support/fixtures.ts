@@ -39,7 +39,8 @@ export const test = baseTest.extend({
   openPhone: async ({ browser, server, previewUrl }, provide) => {
     const contexts = [];
     await provide(async () => {
-      const context = await browser.newContext();
+      // Chromium requires this permission before a page served by `route` may call loopback.
+      const context = await browser.newContext({ permissions: ['local-network-access'] });
       contexts.push(context);
       await context.addInitScript((apiUrl) => localStorage.setItem('apiUrl', apiUrl), server.url);
       // A phone has the app installed, so its files must load while the context is offline.

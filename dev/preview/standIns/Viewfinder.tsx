@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import type { ReactNode } from 'react';
 import type { ViewfinderProps } from '@/adapters/types/deviceAdapters';
 
@@ -26,8 +26,6 @@ function drawSampleScene(): string {
 /** Shows a drawn scene, so that it works on a computer without a camera. */
 export function Viewfinder({ ref, isTorchOn, onReady }: ViewfinderProps): ReactNode {
   const [sceneUri] = useState(drawSampleScene);
-  const reportReady = useEffectEvent(onReady);
-  useEffect(() => reportReady(), []);
   useImperativeHandle(ref, () => ({ takePicture: async () => sceneUri }));
 
   const filter = isTorchOn ? 'brightness(1.3)' : undefined;
@@ -35,6 +33,7 @@ export function Viewfinder({ ref, isTorchOn, onReady }: ViewfinderProps): ReactN
     <img
       src={sceneUri}
       alt=""
+      onLoad={onReady}
       style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain', filter }}
     />
   );

@@ -1,6 +1,6 @@
 import { SIGNATURE_PATH_FIXTURE } from '@fieldvouch/fakes';
 import { act, renderRouter } from 'expo-router/testing-library';
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import initSqlJs from 'sql.js';
 import { createAppRuntime, RuntimeContext } from '@/config/runtime';
@@ -11,7 +11,8 @@ beforeAll(() => initSqlJs());
 
 function FakeViewfinder({ ref, onReady }) {
   useImperativeHandle(ref, () => ({ takePicture: async () => 'file:///cache/capture.jpg' }));
-  useEffect(onReady, [onReady]);
+  const [reportReady] = useState(() => onReady);
+  useEffect(() => reportReady(), [reportReady]);
   return null;
 }
 
