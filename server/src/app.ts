@@ -10,6 +10,8 @@ import type { App, Dependencies } from './dependencies';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { createLoggerOptions } from './http/logging';
 import type { LogOptions } from './http/logging';
+import { registerJobRoutes } from './jobs/routes';
+import { registerNotificationRoutes } from './notifications/routes';
 import { registerPhotoRoutes } from './photos/routes';
 import { registerSetupRoutes } from './setup/routes';
 import { registerSyncRoutes } from './sync/routes';
@@ -22,6 +24,8 @@ function registerPublicRoutes(app: App, dependencies: Dependencies): void {
 async function registerAuthenticatedRoutes(app: App, dependencies: Dependencies): Promise<void> {
   addAuthenticationHook(app, dependencies);
   registerAuditRoutes(app, dependencies);
+  registerJobRoutes(app, dependencies);
+  registerNotificationRoutes(app, dependencies);
   await registerPhotoRoutes(app, dependencies);
   registerSessionRoutes(app, dependencies);
   registerSetupRoutes(app, dependencies);

@@ -52,3 +52,6 @@ export const pullResponseSchema = z.object({
   serverTime: z.string(),
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+/** The response of `GET /jobs/:id`: the job with its rows and actions. Setup tables are empty. */
+export const jobResponseSchema = z.object({ rows: pulledRowsSchema });

@@ -1,18 +1,10 @@
-import { getPulledJob } from '@fieldvouch/domain';
 import type { PulledRows } from '@fieldvouch/domain';
 import { and, eq, gt, lte, not, or } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { matchAnyId } from '../database/conditions';
-import { selectCertificates, selectRecords } from '../database/records';
-import {
-  assetChecks,
-  jobs,
-  photos,
-  remedialActions,
-  signatures,
-  stepAnswers,
-} from '../database/schema';
+import { selectRecords } from '../database/records';
+import { jobs, remedialActions } from '../database/schema';
+import { selectRowsOfJobs } from '../jobs/jobRows';
 import { matchActionsInScope, matchJobsInScope } from './pullScope';
 import type { PullContext } from './pullScope';
 
@@ -81,35 +73,5 @@ export async function selectJobRows(
       or(gt(remedialActions.changeNumber, cursor.historyPosition), matchActionsInScope(context)),
     ),
   );
-
-  const jobIds = pageJobs.map((job) => job.id);
-  const actionIds = actions.map((action) => action.id);
-  const photoCondition = or(
-    matchAnyId(photos.jobId, jobIds),
-    matchAnyId(photos.actionId, actionIds),
-  );
-  return {
-    jobs: pageJobs.map(getPulledJob),
-    remedial_actions: actions,
-    step_answers: await selectRecords(
-      snapshot,
-      orgId,
-      'step_answers',
-      matchAnyId(stepAnswers.jobId, jobIds),
-    ),
-    asset_checks: await selectRecords(
-      snapshot,
-      orgId,
-      'asset_checks',
-      matchAnyId(assetChecks.jobId, jobIds),
-    ),
-    signatures: await selectRecords(
-      snapshot,
-      orgId,
-      'signatures',
-      matchAnyId(signatures.jobId, jobIds),
-    ),
-    photos: await selectRecords(snapshot, orgId, 'photos', photoCondition),
-    certificates: await selectCertificates(snapshot, jobIds),
-  };
+  return selectRowsOfJobs(snapshot, orgId, pageJobs, actions);
 }
