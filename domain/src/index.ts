@@ -1,5 +1,6 @@
 export * from './api/audit';
 export * from './api/auth';
+export * from './api/certificates';
 export * from './api/errors';
 export * from './api/photos';
 export * from './api/pull';
