@@ -1,0 +1,37 @@
+import type { RemedialAction } from '@fieldvouch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useNow } from '@/hooks/useNow';
+import { findAction, getActionReferences } from '@/services/actions/actionQueries';
+import { RiskPill } from '../risks/RiskPill';
+import { Card } from '../ui/Card';
+import { IconText } from '../ui/IconText';
+import { Text } from '../ui/Text';
+import { WrapRow } from '../ui/WrapRow';
+import { ActionDueText } from './ActionDueText';
+import { ActionStatusPill } from './ActionStatusPill';
+
+/** Opens the action when the phone stores it. One that was fetched online is shown in full. */
+export function ActionCard({ action }: { action: RemedialAction }): ReactNode {
+  const now = useNow();
+  const { site, riskLevel, ownerName } = useLiveQuery(getActionReferences, action);
+  const isStored = useLiveQuery(findAction, action.id) !== null;
+
+  return (
+    <Card onPress={isStored ? () => router.navigate(`/actions/${action.id}`) : undefined}>
+      <Text variant="strong" numberOfLines={isStored ? 4 : undefined}>
+        {action.description}
+      </Text>
+      <WrapRow>
+        <ActionStatusPill action={action} now={now} />
+        {riskLevel && <RiskPill riskLevel={riskLevel} />}
+      </WrapRow>
+      {site && <IconText icon="business-outline">{site.name}</IconText>}
+      <WrapRow>
+        <ActionDueText action={action} now={now} />
+        <IconText icon="person-outline">{ownerName}</IconText>
+      </WrapRow>
+    </Card>
+  );
+}

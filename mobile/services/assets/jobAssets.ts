@@ -1,0 +1,38 @@
+import type { Asset, AssetCheck } from '@fieldvouch/domain';
+import { eq } from 'drizzle-orm';
+import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
+import { findRecord, selectRecords } from '@/database/records';
+import { assetChecks, assets } from '@/database/schema';
+
+export interface JobAsset {
+  asset: Asset;
+  check: AssetCheck | null;
+}
+
+/** Sorts "FE-2" before "FE-10". */
+const NUMERIC_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
+
+function compareJobAssets({ asset: left }: JobAsset, { asset: right }: JobAsset): number {
+  return (
+    NUMERIC_COLLATOR.compare(left.name, right.name) || NUMERIC_COLLATOR.compare(left.tag, right.tag)
+  );
+}
+
+/**
+ * Returns the active assets of the job's task type at its site, and any other asset that the job
+ * has checked, sorted by name and tag.
+ */
+export function selectJobAssets(database: SqliteDatabase, jobId: string): JobAsset[] {
+  const job = findRecord(database, 'jobs', jobId);
+  if (!job) return [];
+
+  const checks = selectRecords(database, 'asset_checks', eq(assetChecks.jobId, jobId));
+  const checksByAssetId = new Map(checks.map((check) => [check.assetId, check]));
+  return selectRecords(database, 'assets', eq(assets.siteId, job.siteId))
+    .map((asset) => ({ asset, check: checksByAssetId.get(asset.id) ?? null }))
+    .filter(
+      ({ asset, check }) =>
+        check !== null || (asset.taskTypeId === job.taskTypeId && asset.archivedAt === null),
+    )
+    .sort(compareJobAssets);
+}
