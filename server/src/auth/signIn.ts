@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { credentials, organisations, users } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 import { HttpError } from '../http/errors';
+import { clearPasswordAttempts, countPasswordAttempt } from './passwordAttempts';
 import { verifyPassword } from './passwordHashes';
 import { createSession, sessionUserColumns } from './sessions';
 
@@ -11,6 +12,7 @@ export async function signInUser(
   { database, clock }: Dependencies,
   { email, password }: SignInRequest,
 ): Promise<SignInResponse> {
+  await countPasswordAttempt(database, email, clock.now());
   const [account] = await database
     .select({
       passwordHash: credentials.passwordHash,
@@ -30,6 +32,7 @@ export async function signInUser(
   if (!account || !isPasswordCorrect) {
     throw new HttpError('access_denied', 'No active account matches the email and password');
   }
+  await clearPasswordAttempts(database, email);
   const token = await createSession(database, account.user.id, clock.now());
   return { token, user: account.user, organisation: account.organisation };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { STANDARD_RISK_LEVELS } from '@fieldvouch/domain';
 import type {
   Job,
   RiskLevelRow,
@@ -58,9 +59,7 @@ export async function createTestOrganisation(server: TestServer): Promise<TestOr
   const admin = await addTestUser(server, orgId, { displayName: 'Amara Okafor', role: 'admin' });
   const team = createTeamRow();
   const site = createSiteRow();
-  const riskLevels = ['Very low', 'Low', 'Medium', 'High', 'Critical'].map((label, index) =>
-    createRiskLevelRow({ label, score: index + 1, triggersAction: index + 1 >= 4 }),
-  );
+  const riskLevels = STANDARD_RISK_LEVELS.map((riskLevel) => createRiskLevelRow(riskLevel));
   await admin.pushAcceptedItems([
     createUpsertItem('teams', team),
     createUpsertItem('sites', site),

@@ -11,6 +11,12 @@ CREATE TABLE "organisations" (
 	"change_counter" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_attempts" (
+	"email" text PRIMARY KEY NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"first_attempt_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -336,6 +342,7 @@ ALTER TABLE "assets" ADD CONSTRAINT "assets_task_type_id_task_types_id_fk" FOREI
 ALTER TABLE "assets" ADD CONSTRAINT "assets_template_id_asset_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."asset_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "step_templates" ADD CONSTRAINT "step_templates_task_type_id_task_types_id_fk" FOREIGN KEY ("task_type_id") REFERENCES "public"."task_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_type_versions" ADD CONSTRAINT "task_type_versions_task_type_id_task_types_id_fk" FOREIGN KEY ("task_type_id") REFERENCES "public"."task_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "password_attempts_first_attempt_at_index" ON "password_attempts" USING btree ("first_attempt_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_org_id_change_number_index" ON "users" USING btree ("org_id","change_number");--> statement-breakpoint
 CREATE INDEX "audit_events_job_id_index" ON "audit_events" USING btree ("job_id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import type { Role } from '@fieldvouch/domain';
-import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 
 export const organisations = pgTable('organisations', {
@@ -42,4 +42,15 @@ export const sessions = pgTable(
     lastUsedAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
+);
+
+/** Password checks since the last successful one, for known and unknown emails alike. */
+export const passwordAttempts = pgTable(
+  'password_attempts',
+  {
+    email: text().primaryKey(),
+    attemptCount: integer().notNull(),
+    firstAttemptAt: instant().notNull(),
+  },
+  (table) => [index().on(table.firstAttemptAt)],
 );
