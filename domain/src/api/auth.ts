@@ -47,3 +47,15 @@ export const createUserRequestSchema = userRowSchema
 export type CreateUserRequest = z.infer<typeof createUserRequestSchema>;
 
 export const createUserResponseSchema = z.object({ id: z.string() });
+
+export const resetPasswordRequestSchema = z.object({ newPassword: newPasswordSchema });
+export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;
+
+export const changePasswordRequestSchema = z.object({
+  currentPassword: z.string().min(1, 'Enter your current password'),
+  newPassword: newPasswordSchema,
+});
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+
+/** `id` is the user whose password was set. */
+export const passwordResponseSchema = z.object({ id: z.string() });

@@ -44,10 +44,15 @@ export type SiteRow = z.infer<typeof siteRowSchema>;
 export const riskLevelRowSchema = z.object({
   id: idSchema,
   label: nameSchema,
-  score: z.int().min(1).max(5),
+  score: z.int('Choose a score').min(1).max(5),
   triggersAction: z.boolean(),
 });
 export type RiskLevelRow = z.infer<typeof riskLevelRowSchema>;
+
+export const limitOrderCheck = z.refine<{ min: number | null; max: number | null }>(
+  ({ min, max }) => min === null || max === null || min <= max,
+  { path: ['min'], error: 'The minimum is above the maximum' },
+);
 
 export const stepRowSchema = z
   .object({
@@ -62,10 +67,7 @@ export const stepRowSchema = z
     unit: optionalShortTextSchema,
     allowRisk: z.boolean(),
   })
-  .refine(({ min, max }) => min === null || max === null || min <= max, {
-    path: ['min'],
-    error: 'The minimum is above the maximum',
-  });
+  .check(limitOrderCheck);
 export type StepRow = z.infer<typeof stepRowSchema>;
 
 function hasUniqueValues(values: string[]): boolean {
@@ -84,7 +86,7 @@ export const taskTypeRowSchema = z.object({
     .refine((steps) => hasUniqueValues(steps.map((step) => step.stepKey)), 'Duplicate stepKey'),
   assetTemplates: z
     .array(z.object({ id: idSchema, name: nameSchema }))
-    .max(MAX_ASSET_TEMPLATE_COUNT, `Use ${MAX_ASSET_TEMPLATE_COUNT} asset types or fewer`)
+    .max(MAX_ASSET_TEMPLATE_COUNT, `Use ${MAX_ASSET_TEMPLATE_COUNT} asset templates or fewer`)
     .refine((templates) => hasUniqueValues(templates.map(({ id }) => id)), 'Duplicate id'),
 });
 export type TaskTypeRow = z.infer<typeof taskTypeRowSchema>;

@@ -1,4 +1,6 @@
 import type {
+  Asset,
+  AssetTemplate,
   Assignment,
   RiskLevel,
   Site,
@@ -7,10 +9,10 @@ import type {
   Team,
   User,
 } from '@fieldvouch/domain';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findRecord, selectRecords } from '../records';
-import { sites, stepTemplates, taskTypes, teams, users } from '../schema';
+import { assets, assetTemplates, sites, stepTemplates, taskTypes, teams, users } from '../schema';
 
 export function compareNames(left: { name: string }, right: { name: string }): number {
   return left.name.localeCompare(right.name);
@@ -28,10 +30,50 @@ export function selectActiveTeams(database: SqliteDatabase): Team[] {
   return selectRecords(database, 'teams', isNull(teams.archivedAt)).sort(compareNames);
 }
 
+function compareDisplayNames(left: User, right: User): number {
+  return left.displayName.localeCompare(right.displayName);
+}
+
 export function selectActiveUsers(database: SqliteDatabase): User[] {
-  return selectRecords(database, 'users', eq(users.active, true)).sort((left, right) =>
-    left.displayName.localeCompare(right.displayName),
-  );
+  return selectRecords(database, 'users', eq(users.active, true)).sort(compareDisplayNames);
+}
+
+/** Returns the active users, then the deactivated ones. */
+export function selectAllUsers(database: SqliteDatabase): User[] {
+  const inactiveUsers = selectRecords(database, 'users', eq(users.active, false));
+  return [...selectActiveUsers(database), ...inactiveUsers.sort(compareDisplayNames)];
+}
+
+/** Returns the active teams, plus those in `selectedIds` even if archived. */
+export function selectTeamChoices(database: SqliteDatabase, selectedIds: string[]): Team[] {
+  return selectRecords(database, 'teams')
+    .filter((team) => team.archivedAt === null || selectedIds.includes(team.id))
+    .sort(compareNames);
+}
+
+export function selectActiveAssetTemplates(
+  database: SqliteDatabase,
+  taskTypeId: string,
+): AssetTemplate[] {
+  return selectRecords(
+    database,
+    'asset_templates',
+    and(eq(assetTemplates.taskTypeId, taskTypeId), isNull(assetTemplates.archivedAt)),
+  ).sort(compareNames);
+}
+
+/** Omits the assets of an archived task type. */
+export function selectActiveSiteAssets(
+  database: SqliteDatabase,
+  siteId: string,
+): (Asset & { taskTypeName: string })[] {
+  return database
+    .select({ ...getTableColumns(assets), taskTypeName: taskTypes.name })
+    .from(assets)
+    .innerJoin(taskTypes, eq(taskTypes.id, assets.taskTypeId))
+    .where(and(eq(assets.siteId, siteId), isNull(assets.archivedAt), isNull(taskTypes.archivedAt)))
+    .all()
+    .sort(compareNames);
 }
 
 /** Returns the active levels, plus `selectedId` even if archived, in ascending order of score. */

@@ -1,0 +1,117 @@
+import { formatCount, OPEN_JOB_STATUSES } from '@fieldvouch/domain';
+import { format } from 'date-fns';
+import { and, count, eq, gte, inArray, isNull, ne, or } from 'drizzle-orm';
+import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
+import { selectRecords } from '@/database/records';
+import { jobs, remedialActions, schedules, sites, taskTypes } from '@/database/schema';
+import type { ServiceContext } from '../context';
+
+/** The column through which a schedule or a job refers to a record of each table. */
+const REFERENCE_COLUMNS = {
+  sites: 'siteId',
+  task_types: 'taskTypeId',
+  teams: 'assigneeTeamId',
+  users: 'assigneeUserId',
+} as const;
+type ReferencedTable = keyof typeof REFERENCE_COLUMNS;
+
+/** Keeps the text short enough for a native alert. */
+const MAX_LISTED_GROUP_COUNT = 4;
+
+interface DependantGroup {
+  siteName: string;
+  taskTypeName: string;
+  rowCount: number;
+}
+
+const groupColumns = { siteName: sites.name, taskTypeName: taskTypes.name, rowCount: count() };
+
+/** Counts the schedules that have a visit still to come. */
+function selectScheduleGroups(
+  database: SqliteDatabase,
+  table: ReferencedTable,
+  id: string,
+  now: Date,
+): DependantGroup[] {
+  const isStillRepeating = and(
+    ne(schedules.rule, 'none'),
+    or(isNull(schedules.until), gte(schedules.until, format(now, 'yyyy-MM-dd'))),
+  );
+  return database
+    .select(groupColumns)
+    .from(schedules)
+    .innerJoin(sites, eq(sites.id, schedules.siteId))
+    .innerJoin(taskTypes, eq(taskTypes.id, schedules.taskTypeId))
+    .where(
+      and(
+        eq(schedules[REFERENCE_COLUMNS[table]], id),
+        isNull(schedules.archivedAt),
+        or(isStillRepeating, gte(schedules.start, now.toISOString())),
+      ),
+    )
+    .groupBy(sites.id, taskTypes.id)
+    .orderBy(sites.name, taskTypes.name)
+    .all();
+}
+
+function selectOpenJobGroups(
+  database: SqliteDatabase,
+  table: ReferencedTable,
+  id: string,
+): DependantGroup[] {
+  return database
+    .select(groupColumns)
+    .from(jobs)
+    .innerJoin(sites, eq(sites.id, jobs.siteId))
+    .innerJoin(taskTypes, eq(taskTypes.id, jobs.taskTypeId))
+    .where(
+      and(
+        eq(jobs[REFERENCE_COLUMNS[table]], id),
+        eq(jobs.isRemoved, false),
+        inArray(jobs.status, OPEN_JOB_STATUSES),
+      ),
+    )
+    .groupBy(sites.id, taskTypes.id)
+    .orderBy(sites.name, taskTypes.name)
+    .all();
+}
+
+function formatGroups(noun: string, groups: DependantGroup[]): string | null {
+  if (groups.length === 0) return null;
+  const countRows = (countedGroups: DependantGroup[]): number =>
+    countedGroups.reduce((sum, group) => sum + group.rowCount, 0);
+  const lines = groups
+    .slice(0, MAX_LISTED_GROUP_COUNT)
+    .map(
+      ({ taskTypeName, siteName, rowCount }) =>
+        `• ${taskTypeName} at ${siteName}${rowCount > 1 ? ` (${rowCount})` : ''}`,
+    );
+  const unlistedCount = countRows(groups.slice(MAX_LISTED_GROUP_COUNT));
+  if (unlistedCount > 0) lines.push(`• and ${unlistedCount} more`);
+  return [`${formatCount(countRows(groups), noun)}:`, ...lines].join('\n');
+}
+
+function describeOpenActions(database: SqliteDatabase, userId: string): string | null {
+  const actions = selectRecords(
+    database,
+    'remedial_actions',
+    and(eq(remedialActions.ownerUserId, userId), eq(remedialActions.status, 'open')),
+  );
+  return actions.length === 0 ? null : formatCount(actions.length, 'open action');
+}
+
+/** Returns text for the user that names the unfinished work that refers to a record. */
+export function describeDependants(
+  { database, clock }: ServiceContext,
+  table: ReferencedTable,
+  id: string,
+): string {
+  const paragraphs = [
+    formatGroups('schedule', selectScheduleGroups(database, table, id, clock.now())),
+    formatGroups('open job', selectOpenJobGroups(database, table, id)),
+    table === 'users' ? describeOpenActions(database, id) : null,
+  ].filter((paragraph) => paragraph !== null);
+  return paragraphs.length === 0
+    ? 'No schedule or open job is affected.'
+    : ['This work stays in place until a supervisor changes it.', ...paragraphs].join('\n\n');
+}
