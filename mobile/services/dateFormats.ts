@@ -1,5 +1,11 @@
 import { formatCount } from '@fieldvouch/domain';
-import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  differenceInYears,
+  format,
+  isSameYear,
+  parseISO,
+} from 'date-fns';
 
 // Each `value` is an ISO 8601 instant or a `YYYY-MM-DD` date. Output is in the phone's time zone.
 
@@ -13,6 +19,12 @@ export function formatTime(value: string): string {
 /** Returns "12 Dec 2026". */
 export function formatDate(value: string): string {
   return format(parseISO(value), 'd MMM yyyy');
+}
+
+/** Returns "12 Dec", with the year when `value` is a year or more from `now`. */
+export function formatShortDate(value: string, now: Date): string {
+  const date = parseISO(value);
+  return differenceInYears(now, date) === 0 ? format(date, 'd MMM') : formatDate(value);
 }
 
 /** Returns "12 Dec 2026, 14:00". */

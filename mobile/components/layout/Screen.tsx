@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 import { ScreenHeader } from './ScreenHeader';
@@ -40,16 +41,23 @@ export function Screen({
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  isScrollEnabled?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** A screen that scrolls its content and keeps the focused input above the footer and keyboard. */
 export function ScrollScreen({
   children,
   isScrollEnabled = true,
+  scrollViewRef,
   ...screenProps
-}: ScreenProps & { isScrollEnabled?: boolean }): ReactNode {
+}: ScrollScreenProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen {...screenProps} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         scrollEnabled={isScrollEnabled}

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useCommand } from '@/hooks/useCommand';
 import { usePermission } from '@/hooks/usePermission';
-import { useAdapters } from '@/hooks/useRuntime';
 import { useServiceContext } from '@/hooks/useSession';
 import type { CapturedPhoto } from '@/services/photos/photoFiles';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { CameraModal } from './CameraModal';
+import { CameraNeededBanner } from './CameraNeededBanner';
 
 interface Props {
   /** Receives the stored file. May throw, which keeps the camera open and shows the error. */
@@ -17,7 +16,6 @@ interface Props {
 
 /** Asks for the camera on first use and opens it. Shows "Camera needed" once it is denied. */
 export function AddPhotoButton({ onCapture }: Props): ReactNode {
-  const adapters = useAdapters();
   const { location } = useServiceContext();
   const { status, requestPermission } = usePermission('camera');
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -30,16 +28,7 @@ export function AddPhotoButton({ onCapture }: Props): ReactNode {
     setIsCameraOpen(true);
   });
 
-  if (status === 'denied') {
-    return (
-      <Banner
-        tone="warning"
-        title="Camera needed"
-        message="To take photos, allow Fieldvouch to use the camera in Settings."
-        action={{ label: 'Open Settings', onPress: () => adapters.openAppSettings() }}
-      />
-    );
-  }
+  if (status === 'denied') return <CameraNeededBanner />;
   return (
     <>
       <Button

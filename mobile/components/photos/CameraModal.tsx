@@ -31,7 +31,7 @@ export function CameraModal({ onCapture, onClose }: Props): ReactNode {
   const shutterCommand = useCommand(async () => {
     const takenAt = context.clock.now().toISOString();
     const uri = await viewfinder.current?.takePicture();
-    void context.location.captureCoordinates();
+    void context.location.refreshCoordinates();
     if (uri) setCapture({ uri, takenAt });
   });
   const saveCommand = useCommand(async (acceptedCapture: Capture) => {

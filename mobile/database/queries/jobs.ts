@@ -9,7 +9,7 @@ import type {
   StepOutcome,
   TaskType,
 } from '@fieldvouch/domain';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, max, or } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findRecord, getRecord, selectRecords } from '../records';
@@ -21,6 +21,7 @@ import {
   signatures,
   sites,
   stepAnswers,
+  stepTemplates,
   taskTypes,
 } from '../schema';
 import { selectSteps } from './setup';
@@ -77,13 +78,23 @@ export function selectJobContents(
   };
 }
 
-/** A job that has not started shows the steps of the newest version, which Start will pin. */
-export function findJobDetails(database: SqliteDatabase, jobId: string): JobDetails | null {
-  const job = findRecord(database, 'jobs', jobId);
-  if (!job) return null;
+/**
+ * Returns the version that Start pinned, or else the one that it will pin: the newest pulled
+ * version. An unsynced edit of the task type is excluded, because the server may reject it.
+ */
+export function getTaskTypeVersion(database: SqliteDatabase, job: Job): number {
+  if (job.status !== 'scheduled') return job.taskTypeVersion;
+  const newest = database
+    .select({ version: max(stepTemplates.taskTypeVersion) })
+    .from(stepTemplates)
+    .where(and(eq(stepTemplates.taskTypeId, job.taskTypeId), eq(stepTemplates.isPulled, true)))
+    .get();
+  return newest?.version ?? job.taskTypeVersion;
+}
 
+export function getJobDetails(database: SqliteDatabase, job: Job): JobDetails {
   const taskType = getRecord(database, 'task_types', job.taskTypeId);
-  const taskTypeVersion = job.status === 'scheduled' ? taskType.version : job.taskTypeVersion;
+  const taskTypeVersion = getTaskTypeVersion(database, job);
   const contents = selectJobContents(database, { ...job, taskTypeVersion });
   return {
     ...contents,
@@ -94,4 +105,9 @@ export function findJobDetails(database: SqliteDatabase, jobId: string): JobDeta
     assetChecks: selectRecords(database, 'asset_checks', eq(assetChecks.jobId, job.id)),
     actions: selectRecords(database, 'remedial_actions', eq(remedialActions.jobId, job.id)),
   };
+}
+
+export function findJobDetails(database: SqliteDatabase, jobId: string): JobDetails | null {
+  const job = findRecord(database, 'jobs', jobId);
+  return job && getJobDetails(database, job);
 }

@@ -1,4 +1,5 @@
 import type { Clock, Coordinates } from '@fieldvouch/domain';
+import type { PermissionStatus } from '@/adapters/types/permissions';
 import type { LocationAdapter, LocationFix } from '@/adapters/types/serviceAdapters';
 
 export const LOCATION_TIMEOUT_MS = 5000;
@@ -12,6 +13,8 @@ export interface LocationTracker {
    * `LOCATION_TIMEOUT_MS`, only when there is no recent fix. It never rejects.
    */
   captureCoordinates(): Promise<Coordinates>;
+  /** Like `captureCoordinates`, but never shows the permission prompt, so a timer can call it. */
+  refreshCoordinates(): Promise<Coordinates>;
 }
 
 /** Resolves when `promise` settles or `timeoutMs` has passed. */
@@ -41,9 +44,9 @@ export function createLocationTracker(adapter: LocationAdapter, clock: Clock): L
     if (isRecent(fix) && (!isRecent(lastFix) || fix.timestamp >= lastFix.timestamp)) lastFix = fix;
   }
 
-  async function obtainPermission(): Promise<boolean> {
+  async function obtainPermission(): Promise<PermissionStatus> {
     const status = await adapter.getPermission();
-    return (status === 'undetermined' ? await adapter.requestPermission() : status) === 'granted';
+    return status === 'undetermined' ? adapter.requestPermission() : status;
   }
 
   /** Always requests a new fix, but resolves without it when a recent one is known. */
@@ -53,12 +56,16 @@ export function createLocationTracker(adapter: LocationAdapter, clock: Clock): L
     if (!isRecent(lastFix)) await currentFixRequest;
   }
 
-  async function captureCoordinates(): Promise<Coordinates> {
-    const isPermitted = await obtainPermission().catch(() => false);
+  async function obtainCoordinates(permission: Promise<PermissionStatus>): Promise<Coordinates> {
+    const isPermitted = (await permission.catch(() => null)) === 'granted';
     if (isPermitted) await waitForSettlement(obtainRecentFix(), LOCATION_TIMEOUT_MS);
     else lastFix = null;
     return getRecentCoordinates();
   }
 
-  return { getRecentCoordinates, captureCoordinates };
+  return {
+    getRecentCoordinates,
+    captureCoordinates: () => obtainCoordinates(obtainPermission()),
+    refreshCoordinates: () => obtainCoordinates(adapter.getPermission()),
+  };
 }
