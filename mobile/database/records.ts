@@ -1,5 +1,5 @@
 import type { PulledRows, PullTable } from '@fieldvouch/domain';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
@@ -60,6 +60,17 @@ export function getRecord<Table extends PullTable>(
   const record = findRecord(database, tableName, id);
   if (!record) throw new Error(`Record not found: table=${tableName}, id=${id}`);
   return record;
+}
+
+/** Returns false for a record that is absent, or that only this phone is known to have. */
+export function isRecordPulled(
+  database: SqliteDatabase,
+  tableName: PullTable,
+  id: string,
+): boolean {
+  const table = RECORD_TABLES[tableName];
+  const condition = and(eq(table.id, id), eq(table.isPulled, true));
+  return selectRecords(database, tableName, condition).length > 0;
 }
 
 /**

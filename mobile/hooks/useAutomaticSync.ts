@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { countUnsyncedWork } from '@/database/queries/outbox';
 import { startSyncTriggers } from '@/services/sync/syncTriggers';
 import type { Session } from '@/stores/sessionStore';
 import { useForegroundEffect } from './useForegroundEffect';
@@ -15,4 +17,14 @@ export function useAutomaticSync({ context, syncEngine, syncStore }: Session): v
     network.refreshState();
     void syncEngine.syncRecords();
   });
+
+  // Timers pause in the background, which would hold back the writes that are waiting for one.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background' && countUnsyncedWork(context.database).pendingItemCount > 0) {
+        void syncEngine.syncRecords();
+      }
+    });
+    return () => subscription.remove();
+  }, [context, syncEngine]);
 }

@@ -22,6 +22,8 @@ export interface ServiceContext {
   adapters: ServiceAdapters;
   clock: Clock;
   location: LocationTracker;
+  /** Files that a form or a screen may hold without a `photos` row. Clean-up skips them. */
+  photoPathsInUse: Set<string>;
   signals: {
     databaseChanged: Signal;
     itemsEnqueued: Signal<PushItem[]>;
@@ -44,6 +46,7 @@ export function createServiceContext(
     clock,
     apiClient: createApiClient(environment, { token, onExpired: () => sessionExpired.emit() }),
     location: createLocationTracker(adapters.location, clock),
+    photoPathsInUse: new Set(),
     signals: { databaseChanged: createSignal(), itemsEnqueued: createSignal(), sessionExpired },
   };
 }

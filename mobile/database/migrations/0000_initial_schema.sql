@@ -3,7 +3,8 @@ CREATE TABLE `account` (
 	`user` text NOT NULL,
 	`organisation` text NOT NULL,
 	`cursor` text,
-	`last_synced_at` text
+	`last_synced_at` text,
+	`clock_offset_ms` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `local_values` (
@@ -20,7 +21,8 @@ CREATE TABLE `outbox` (
 	`autosave_key` text,
 	`attempts` integer DEFAULT 0 NOT NULL,
 	`last_error` text,
-	`conflict` text
+	`conflict` text,
+	`is_retry_queued` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_row_id_index` ON `outbox` (`row_id`);--> statement-breakpoint

@@ -18,6 +18,8 @@ export const account = sqliteTable('account', {
   cursor: text(),
   /** Device time at which a pull last reached its final page. */
   lastSyncedAt: text(),
+  /** Device time minus server time at the last pull. */
+  clockOffsetMs: integer().notNull().default(0),
 });
 
 export const outbox = sqliteTable(
@@ -35,6 +37,8 @@ export const outbox = sqliteTable(
     lastError: text(),
     /** The server's rejection. Null while the entry is pending. */
     conflict: text({ mode: 'json' }).$type<Conflict>(),
+    /** The user asked to send the rejected item again. It stays failed until it is accepted. */
+    isRetryQueued: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     index('outbox_row_id_index').on(table.rowId),
@@ -49,6 +53,7 @@ export const photoUploads = sqliteTable('photo_uploads', {
   /** Relative to the document directory. */
   localPath: text().notNull(),
   attempts: integer().notNull().default(0),
+  /** The `UploadFailure` of the last attempt. */
   lastError: text(),
   lastAttemptAt: text(),
 });

@@ -13,6 +13,8 @@ export interface ApiClient {
   sendRequest<Body>(config: AxiosRequestConfig, responseSchema: z.ZodType<Body>): Promise<Body>;
   /** Returns what an adapter needs to download `path`, such as a `remotePath` or `pdfPath`. */
   getDownloadSource(path: string): DownloadSource;
+  /** Aborts the current and all later requests, and asks the server to revoke the token. */
+  revokeSession(): void;
 }
 
 export function createApiClient(
@@ -22,6 +24,7 @@ export function createApiClient(
   const headers: Record<string, string> = session
     ? { Authorization: `Bearer ${session.token}` }
     : {};
+  const sessionController = new AbortController();
   const httpClient = createAxiosInstance({
     baseURL: apiUrl,
     adapter: adapters.http,
@@ -31,13 +34,16 @@ export function createApiClient(
   httpClient.interceptors.response.use(null, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const apiError = convertToApiError(error);
-    if (apiError.kind === 'unauthenticated') session?.onExpired();
+    if (session && apiError.kind === 'unauthenticated' && !sessionController.signal.aborted) {
+      sessionController.abort();
+      session.onExpired();
+    }
     throw apiError;
   });
 
   return {
     async sendRequest(config, responseSchema) {
-      const response = await httpClient.request(config);
+      const response = await httpClient.request({ ...config, signal: sessionController.signal });
       const body = responseSchema.safeParse(response.data);
       if (!body.success) {
         throw new ApiError(
@@ -48,5 +54,10 @@ export function createApiClient(
       return body.data;
     },
     getDownloadSource: (path) => ({ url: `${apiUrl}${path}`, headers }),
+    revokeSession() {
+      sessionController.abort();
+      // A token that this request fails to revoke expires unused.
+      httpClient.post('/auth/signout', {}).catch(() => undefined);
+    },
   };
 }

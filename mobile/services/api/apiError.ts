@@ -8,6 +8,7 @@ export type ApiErrorKind =
   /** Something other than the API answered, such as a Wi-Fi sign-in page. */
   | 'invalid_response'
   | 'server_error'
+  /** The server answered 401, or the session ended before the request did. */
   | 'unauthenticated'
   /** Any other 4xx from the API. `code` gives the cause. */
   | 'rejected';
@@ -25,6 +26,7 @@ export class ApiError extends Error {
 }
 
 export function convertToApiError({ response, code, message }: AxiosError): ApiError {
+  if (code === 'ERR_CANCELED') return new ApiError('unauthenticated', 'Session has ended');
   if (!response) {
     return new ApiError(
       code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'unreachable',

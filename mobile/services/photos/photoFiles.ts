@@ -23,21 +23,24 @@ export function getPhotoPath(userId: string, photoId: string): string {
 
 /** Copies the camera's temporary file to permanent storage, and adds the most recent coordinates. */
 export async function storeCapturedPhoto(
-  { adapters, location, userId }: ServiceContext,
+  { adapters, location, photoPathsInUse, userId }: ServiceContext,
   capture: Capture,
 ): Promise<CapturedPhoto> {
   const id = adapters.createId();
-  await adapters.photoFiles.importPhoto(capture.uri, getPhotoPath(userId, id));
+  const path = getPhotoPath(userId, id);
+  photoPathsInUse.add(path);
+  await adapters.photoFiles.importPhoto(capture.uri, path);
   return { id, takenAt: capture.takenAt, ...location.getRecentCoordinates() };
 }
 
 /** Returns the URI of the local file, downloading it if needed, or null when no copy exists yet. */
 export async function resolvePhotoUri(
-  { adapters, apiClient, userId }: ServiceContext,
+  { adapters, apiClient, photoPathsInUse, userId }: ServiceContext,
   photoId: string,
   remotePath: string | null,
 ): Promise<string | null> {
   const path = getPhotoPath(userId, photoId);
+  photoPathsInUse.add(path);
   const localUri = await adapters.photoFiles.findUri(path);
   if (localUri !== null || remotePath === null) return localUri;
 

@@ -1,13 +1,15 @@
 import { photoUploadResponseSchema } from '@fieldvouch/domain';
 import { eq } from 'drizzle-orm';
+import type { PhotoUpload } from '@/database/queries/outbox';
+import { findRecord } from '@/database/records';
 import { photos, photoUploads } from '@/database/schema';
 import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import type { ApiErrorKind } from '../api/apiError';
 import { runTransaction } from '../context';
 import type { ServiceContext } from '../context';
-import { selectDueUploads } from './uploadQueue';
-import type { PhotoUpload } from './uploadQueue';
+import type { Progress } from '../sync/progress';
+import { dequeueUpload, selectDueUploads } from './uploadQueue';
 
 export type UploadFailure = ApiErrorKind | 'file_missing';
 
@@ -27,7 +29,7 @@ async function sendPhotoFile(
   );
   runTransaction(context, (transaction) => {
     transaction.update(photos).set({ remotePath }).where(eq(photos.id, photoId)).run();
-    transaction.delete(photoUploads).where(eq(photoUploads.photoId, photoId)).run();
+    dequeueUpload(transaction, photoId);
   });
 }
 
@@ -39,30 +41,42 @@ async function attemptUpload(
   if ((await context.adapters.photoFiles.findUri(upload.localPath)) === null) return 'file_missing';
   try {
     await sendPhotoFile(context, upload);
-    return null;
   } catch (error) {
-    if (error instanceof ApiError) return error.kind;
-    throw error;
+    if (!(error instanceof ApiError)) throw error;
+    // Deleting an answer or an asset check deletes its photo rows on both sides.
+    const isPhotoDeleted =
+      error.code === 'not_found' && !findRecord(context.database, 'photos', upload.photoId);
+    if (!isPhotoDeleted) return error.kind;
+    runTransaction(context, (transaction) => dequeueUpload(transaction, upload.photoId));
   }
+  return null;
+}
+
+function saveFailure(context: ServiceContext, upload: PhotoUpload, failure: UploadFailure): void {
+  runTransaction(context, (transaction) => {
+    transaction
+      .update(photoUploads)
+      .set({
+        attempts: upload.attempts + 1,
+        lastError: failure,
+        lastAttemptAt: context.clock.now().toISOString(),
+      })
+      .where(eq(photoUploads.photoId, upload.photoId))
+      .run();
+  });
 }
 
 /** Attempts each due upload once. A failure of one photo does not stop the others. */
-export async function uploadQueuedPhotos(context: ServiceContext): Promise<void> {
-  for (const upload of selectDueUploads(context.database, context.clock.now())) {
+export async function uploadQueuedPhotos(
+  context: ServiceContext,
+  reportProgress: (progress: Progress) => void,
+): Promise<void> {
+  const uploads = selectDueUploads(context.database, context.clock.now());
+  for (const [index, upload] of uploads.entries()) {
+    reportProgress({ completedCount: index, totalCount: uploads.length });
     const failure = await attemptUpload(context, upload);
-    if (failure === null) continue;
-
-    runTransaction(context, (transaction) => {
-      transaction
-        .update(photoUploads)
-        .set({
-          attempts: upload.attempts + 1,
-          lastError: failure,
-          lastAttemptAt: context.clock.now().toISOString(),
-        })
-        .where(eq(photoUploads.photoId, upload.photoId))
-        .run();
-    });
-    if (failure === 'unreachable' || failure === 'unauthenticated') return;
+    if (failure === 'unauthenticated') return;
+    if (failure !== null) saveFailure(context, upload, failure);
+    if (failure === 'unreachable') return;
   }
 }

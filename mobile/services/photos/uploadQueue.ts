@@ -1,27 +1,29 @@
-import type { PushItem } from '@fieldvouch/domain';
-import { eq, notInArray } from 'drizzle-orm';
+import type { PhotoRow } from '@fieldvouch/domain';
+import { eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
-import { outbox, photoUploads } from '@/database/schema';
+import { selectPendingEntries, selectPendingUploads } from '@/database/queries/outbox';
+import type { PhotoUpload } from '@/database/queries/outbox';
+import { photoUploads } from '@/database/schema';
 import { getPhotoPath } from './photoFiles';
-
-export type PhotoUpload = typeof photoUploads.$inferSelect;
 
 const FAILURE_COUNT_BEFORE_BACKOFF = 5;
 const INITIAL_BACKOFF_MS = 60_000;
 const MAX_BACKOFF_MS = 60 * 60_000;
 
-/** Queues the file of a new photo row, or dequeues that of a deleted one. */
-export function updateUploadQueue(database: SqliteDatabase, item: PushItem, userId: string): void {
-  if (item.table !== 'photos') return;
-  const { id: photoId, jobId } = item.row;
-  if (item.op === 'delete') {
-    database.delete(photoUploads).where(eq(photoUploads.photoId, photoId)).run();
-  } else {
-    database
-      .insert(photoUploads)
-      .values({ photoId, jobId, localPath: getPhotoPath(userId, photoId) })
-      .run();
-  }
+export function enqueueUpload(database: SqliteDatabase, photo: PhotoRow, userId: string): void {
+  database
+    .insert(photoUploads)
+    .values({ photoId: photo.id, jobId: photo.jobId, localPath: getPhotoPath(userId, photo.id) })
+    .run();
+}
+
+export function dequeueUpload(database: SqliteDatabase, photoId: string): void {
+  database.delete(photoUploads).where(eq(photoUploads.photoId, photoId)).run();
+}
+
+/** Makes every upload due now. A further failure resumes its backoff. */
+export function endUploadBackoff(database: SqliteDatabase): void {
+  database.update(photoUploads).set({ lastAttemptAt: null }).run();
 }
 
 function isInBackoff({ attempts, lastAttemptAt }: PhotoUpload, now: Date): boolean {
@@ -31,14 +33,10 @@ function isInBackoff({ attempts, lastAttemptAt }: PhotoUpload, now: Date): boole
   return Math.abs(now.getTime() - Date.parse(lastAttemptAt)) < Math.min(backoffMs, MAX_BACKOFF_MS);
 }
 
-/** Returns the uploads whose row is accepted and that are not in backoff, fewest attempts first. */
+/** Returns the uploads whose row is accepted and that are not in backoff. */
 export function selectDueUploads(database: SqliteDatabase, now: Date): PhotoUpload[] {
-  const unacceptedRowIds = database.select({ rowId: outbox.rowId }).from(outbox);
-  return database
-    .select()
-    .from(photoUploads)
-    .where(notInArray(photoUploads.photoId, unacceptedRowIds))
-    .orderBy(photoUploads.attempts)
-    .all()
-    .filter((upload) => !isInBackoff(upload, now));
+  const pendingRowIds = new Set(selectPendingEntries(database).map((entry) => entry.rowId));
+  return selectPendingUploads(database).filter(
+    (upload) => !pendingRowIds.has(upload.photoId) && !isInBackoff(upload, now),
+  );
 }

@@ -14,11 +14,11 @@ import type {
   TaskTypeRow,
   UpsertItem,
 } from '@fieldvouch/domain';
-import { eq } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findJobDetails, selectJobContents } from '@/database/queries/jobs';
 import { findRecord, RECORD_TABLES, saveRecords, selectRecords } from '@/database/records';
-import { assetTemplates, jobs, users } from '@/database/schema';
+import { assetTemplates, jobs, photos, users } from '@/database/schema';
 
 function applyTaskType(database: SqliteDatabase, row: TaskTypeRow, origin: ChangeOrigin): void {
   const { version = 0, archivedAt = null } = findRecord(database, 'task_types', row.id) ?? {};
@@ -103,11 +103,11 @@ function applyDelete(database: SqliteDatabase, item: DeleteItem): void {
   const isTarget = eq(RECORD_TABLES[item.table].id, item.row.id);
   if (item.table === 'jobs') {
     database.update(jobs).set({ isRemoved: true }).where(isTarget).run();
-  } else if (
-    item.table === 'step_answers' ||
-    item.table === 'asset_checks' ||
-    item.table === 'photos'
-  ) {
+  } else if (item.table === 'photos') {
+    database.delete(photos).where(isTarget).run();
+  } else if (item.table === 'step_answers' || item.table === 'asset_checks') {
+    const isChild = or(eq(photos.stepAnswerId, item.row.id), eq(photos.assetCheckId, item.row.id));
+    database.delete(photos).where(isChild).run();
     database.delete(RECORD_TABLES[item.table]).where(isTarget).run();
   } else {
     database

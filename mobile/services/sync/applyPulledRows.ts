@@ -1,3 +1,4 @@
+import { pushItemSchema } from '@fieldvouch/domain';
 import type { PulledRows, PullTable } from '@fieldvouch/domain';
 import { and, eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
@@ -60,9 +61,17 @@ export function reapplyPendingItems(
   rows: PulledRows,
   userId: string,
 ): void {
-  const pulledIds = new Set<string | null>(PULL_TABLES.flatMap((table) => listIds(rows[table])));
-  for (const { item, rowId, jobId } of selectPendingEntries(database)) {
-    const actionId = 'actionId' in item.row ? item.row.actionId : null;
-    if ([rowId, jobId, actionId].some((id) => pulledIds.has(id))) applyItem(database, item, userId);
+  const overwrittenIds = new Set<string | null>(
+    PULL_TABLES.flatMap((table) => listIds(rows[table])),
+  );
+  for (const entry of selectPendingEntries(database)) {
+    const actionId = 'actionId' in entry.item.row ? entry.item.row.actionId : null;
+    if (![entry.rowId, entry.jobId, actionId].some((id) => overwrittenIds.has(id))) continue;
+
+    // An item that an earlier app version wrote may no longer fit the tables. Applying it would
+    // fail every pull, so it is left for the server to reject.
+    const item = pushItemSchema.safeParse(entry.item).data;
+    if (item) applyItem(database, item, userId);
+    overwrittenIds.add(entry.rowId);
   }
 }

@@ -1,4 +1,4 @@
-import { getScopeCutoffs, isActionInScope, isJobInScope } from '@fieldvouch/domain';
+import { getScopeCutoffs, hasRole, isActionInScope, isJobInScope } from '@fieldvouch/domain';
 import type { ScopeCutoffs } from '@fieldvouch/domain';
 import { and, eq, isNull, lt } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
@@ -12,6 +12,7 @@ import {
   photoUploads,
   pushMessages,
   remedialActions,
+  schedules,
 } from '@/database/schema';
 import { deleteJobRows } from './applyPulledRows';
 
@@ -85,6 +86,7 @@ export function pruneRecords(database: SqliteDatabase, serverTime: Date): void {
   const retainedJobIds = selectJobIdsWithUnsentWork(database);
   pruneJobs(database, cutoffs, retainedJobIds);
   pruneActions(database, cutoffs, retainedJobIds);
+  if (!hasRole(getAccount(database).user, 'supervisor')) database.delete(schedules).run();
   database
     .delete(pushMessages)
     .where(lt(pushMessages.createdAt, cutoffs.pushMessageCreatedAt))

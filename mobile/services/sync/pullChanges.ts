@@ -7,9 +7,11 @@ import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
 import { runTransaction } from '../context';
 import type { ServiceContext } from '../context';
 import { reapplyPendingItems, replacePulledRows } from './applyPulledRows';
+import { calculateClockOffsetMs } from './clockOffset';
+import type { SyncProgress } from './progress';
 import { pruneRecords } from './pruneRecords';
 
-function savePage(context: ServiceContext, page: PullResponse): void {
+function savePage(context: ServiceContext, page: PullResponse, clockOffsetMs: number): void {
   const { userId, clock } = context;
   runTransaction(context, (transaction) => {
     replacePulledRows(transaction, page.rows);
@@ -22,7 +24,7 @@ function savePage(context: ServiceContext, page: PullResponse): void {
 
     const pulledUser = page.rows.users.find((user) => user.id === userId);
     const user = pulledUser && sessionUserSchema.parse(pulledUser);
-    transaction.update(account).set({ cursor: page.cursor, user }).run();
+    transaction.update(account).set({ cursor: page.cursor, user, clockOffsetMs }).run();
 
     if (!page.hasMore) {
       pruneRecords(transaction, new Date(page.serverTime));
@@ -32,14 +34,22 @@ function savePage(context: ServiceContext, page: PullResponse): void {
 }
 
 /** Pulls every page since the stored cursor. Each page and its cursor are saved together. */
-export async function pullChanges(context: ServiceContext): Promise<void> {
+export async function pullChanges(
+  context: ServiceContext,
+  reportProgress: (progress: SyncProgress) => void,
+): Promise<void> {
+  const { apiClient, clock, database } = context;
+  let jobCount = 0;
   let page: PullResponse;
   do {
-    const params = { since: getAccount(context.database).cursor };
-    page = await context.apiClient.sendRequest(
+    reportProgress({ phase: 'pull', jobCount });
+    const sentAt = clock.now();
+    const params = { since: getAccount(database).cursor };
+    page = await apiClient.sendRequest(
       { url: '/sync/pull', params, timeout: TRANSFER_TIMEOUT_MS },
       pullResponseSchema,
     );
-    savePage(context, page);
+    savePage(context, page, calculateClockOffsetMs(new Date(page.serverTime), sentAt, clock.now()));
+    jobCount += page.rows.jobs.length;
   } while (page.hasMore);
 }

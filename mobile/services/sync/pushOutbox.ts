@@ -1,35 +1,34 @@
 import { MAX_PUSH_BYTES, MAX_PUSH_ITEM_COUNT, pushResponseSchema } from '@fieldvouch/domain';
 import type { PushResponse } from '@fieldvouch/domain';
-import { eq, sql } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
-import { selectPendingEntries } from '@/database/queries/outbox';
+import {
+  countSendableEntries,
+  matchEntries,
+  selectSendableEntries,
+} from '@/database/queries/outbox';
 import type { OutboxEntry } from '@/database/queries/outbox';
-import { matchAnyValue } from '@/database/records';
 import { outbox } from '@/database/schema';
 import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import { runTransaction } from '../context';
 import type { ServiceContext } from '../context';
+import type { SyncProgress } from './progress';
+import { savePushResponse } from './savePushResponse';
 
 /** One UTF-16 code unit takes at most three bytes in UTF-8. */
 const MAX_BATCH_JSON_LENGTH = MAX_PUSH_BYTES / 3;
 
-/** Returns the oldest pending entries that fit in one request, and always at least one. */
-function selectNextBatch(database: SqliteDatabase): OutboxEntry[] {
+/** Returns the oldest sendable entries that fit in one request, and always at least one. */
+function selectNextBatch(database: SqliteDatabase, maxItemCount: number): OutboxEntry[] {
   const batch: OutboxEntry[] = [];
   let jsonLength = 0;
-  for (const entry of selectPendingEntries(database, MAX_PUSH_ITEM_COUNT)) {
+  for (const entry of selectSendableEntries(database, maxItemCount)) {
     jsonLength += JSON.stringify(entry.item).length;
     if (batch.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) break;
     batch.push(entry);
   }
   return batch;
-}
-
-function matchEntries(entries: OutboxEntry[]): SQL {
-  const sequences = entries.map((entry) => entry.sequence);
-  return matchAnyValue(outbox.sequence, sequences);
 }
 
 async function sendBatch(
@@ -57,29 +56,6 @@ async function sendBatch(
   return response;
 }
 
-function savePushResponse(
-  database: SqliteDatabase,
-  batch: OutboxEntry[],
-  response: PushResponse,
-): void {
-  const acceptedIds = new Set(response.acceptedIds);
-  database
-    .delete(outbox)
-    .where(matchEntries(batch.filter((entry) => acceptedIds.has(entry.item.id))))
-    .run();
-
-  const conflictsById = new Map(response.conflicts.map((conflict) => [conflict.id, conflict]));
-  for (const { item, sequence } of batch) {
-    const conflict = conflictsById.get(item.id);
-    if (conflict)
-      database
-        .update(outbox)
-        .set({ conflict, lastError: null })
-        .where(eq(outbox.sequence, sequence))
-        .run();
-  }
-}
-
 async function pushBatch(context: ServiceContext, batch: OutboxEntry[]): Promise<void> {
   context.database
     .update(outbox)
@@ -99,11 +75,37 @@ async function pushBatch(context: ServiceContext, batch: OutboxEntry[]): Promise
   }
 }
 
-/** Pushes the pending items in order. An item leaves the outbox only once it is accepted. */
-export async function pushOutbox(context: ServiceContext): Promise<void> {
-  let batch = selectNextBatch(context.database);
-  while (batch.length > 0) {
-    await pushBatch(context, batch);
-    batch = selectNextBatch(context.database);
-  }
+/** A large request can time out on a weak signal, or exceed the limit of a proxy. */
+function canBeCausedBySize(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'unreachable';
+}
+
+/**
+ * Returns the function that pushes the sendable items in order. A failed request halves the batch
+ * size and a successful one doubles it, so that the outbox drains over any connection that works.
+ */
+export function createOutboxPusher(
+  context: ServiceContext,
+  reportProgress: (progress: SyncProgress) => void,
+): () => Promise<void> {
+  const { database } = context;
+  let maxItemCount = MAX_PUSH_ITEM_COUNT;
+
+  return async function pushOutbox() {
+    let completedCount = 0;
+    let batch = selectNextBatch(database, maxItemCount);
+    while (batch.length > 0) {
+      const totalCount = completedCount + countSendableEntries(database);
+      reportProgress({ phase: 'push', completedCount, totalCount });
+      try {
+        await pushBatch(context, batch);
+      } catch (error) {
+        if (canBeCausedBySize(error)) maxItemCount = Math.ceil(batch.length / 2);
+        throw error;
+      }
+      completedCount += batch.length;
+      maxItemCount = Math.min(maxItemCount * 2, MAX_PUSH_ITEM_COUNT);
+      batch = selectNextBatch(database, maxItemCount);
+    }
+  };
 }

@@ -1,12 +1,13 @@
 import { getItemJobId, pushItemSchema } from '@fieldvouch/domain';
 import type { PushItem, PushItemInput } from '@fieldvouch/domain';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { outbox } from '@/database/schema';
 import { runTransaction } from '../context';
 import type { ServiceContext } from '../context';
-import { updateUploadQueue } from '../photos/uploadQueue';
+import { enqueueUpload } from '../photos/uploadQueue';
 import { applyItem } from './applyItem';
+import { deleteReplacedFailures } from './replacedFailures';
 
 type PickChangeFields<Item> = Item extends PushItemInput
   ? Pick<Item, 'table' | 'op' | 'row'>
@@ -36,22 +37,15 @@ function deleteReplacedAutosave(
   }
 }
 
-/** Editing an answer or an asset check again replaces its rejected entries. */
-function deleteReplacedFailures(database: SqliteDatabase, item: PushItem): void {
-  if (item.table !== 'step_answers' && item.table !== 'asset_checks') return;
-  database
-    .delete(outbox)
-    .where(and(eq(outbox.rowId, item.row.id), isNotNull(outbox.conflict)))
-    .run();
-}
-
 function enqueueOutboxItem(
   database: SqliteDatabase,
   item: PushItem,
   { autosaveKey }: RecordOptions,
 ): void {
   if (autosaveKey !== undefined) deleteReplacedAutosave(database, item, autosaveKey);
-  deleteReplacedFailures(database, item);
+  if (item.table === 'step_answers' || item.table === 'asset_checks') {
+    deleteReplacedFailures(database, item);
+  }
   database
     .insert(outbox)
     .values({ item, rowId: item.row.id, jobId: getItemJobId(item), autosaveKey })
@@ -77,7 +71,9 @@ export function recordChanges(
     for (const item of items) {
       applyItem(transaction, item, userId);
       enqueueOutboxItem(transaction, item, options);
-      updateUploadQueue(transaction, item, userId);
+      if (item.table === 'photos' && item.op === 'upsert') {
+        enqueueUpload(transaction, item.row, userId);
+      }
     }
   });
   signals.itemsEnqueued.emit(items);

@@ -1,12 +1,14 @@
 import { ApiError } from '../api/apiError';
 import type { ApiErrorKind } from '../api/apiError';
 import type { ServiceContext } from '../context';
+import { deleteUnusedPhotoFiles } from '../photos/deleteUnusedFiles';
 import { uploadQueuedPhotos } from '../photos/uploadPhotos';
 import { createSerialRunner } from '../serialRunner';
 import { createSignal } from '../signal';
 import type { Signal } from '../signal';
+import type { Progress, SyncProgress } from './progress';
 import { pullChanges } from './pullChanges';
-import { pushOutbox } from './pushOutbox';
+import { createOutboxPusher } from './pushOutbox';
 
 export type SyncFailure = ApiErrorKind | 'storage_error';
 
@@ -14,39 +16,54 @@ export type SyncFailure = ApiErrorKind | 'storage_error';
 export interface SyncEngine {
   /** Pushes, then pulls. It starts the photo uploads, but does not wait for them. */
   syncRecords(): Promise<void>;
+  /** Uploads the due photo files, then deletes the files that the phone no longer needs. */
   uploadPhotos(): Promise<void>;
   syncStarted: Signal;
+  syncProgressed: Signal<SyncProgress>;
   /** Emits null after a successful sync. */
   syncFinished: Signal<SyncFailure | null>;
+  uploadsProgressed: Signal<Progress>;
+  uploadsFinished: Signal;
+}
+
+async function attemptOperation(operation: () => Promise<void>): Promise<SyncFailure | null> {
+  try {
+    await operation();
+    return null;
+  } catch (error) {
+    if (error instanceof ApiError) return error.kind;
+    console.warn('Sync operation failed', error);
+    return 'storage_error';
+  }
 }
 
 export function createSyncEngine(context: ServiceContext): SyncEngine {
-  const syncStarted = createSignal();
-  const syncFinished = createSignal<SyncFailure | null>();
+  const signals = {
+    syncStarted: createSignal(),
+    syncProgressed: createSignal<SyncProgress>(),
+    syncFinished: createSignal<SyncFailure | null>(),
+    uploadsProgressed: createSignal<Progress>(),
+    uploadsFinished: createSignal(),
+  };
+  const pushOutbox = createOutboxPusher(context, signals.syncProgressed.emit);
 
-  const uploadPhotos = createSerialRunner(() =>
-    uploadQueuedPhotos(context).catch((error: unknown) =>
-      console.warn('Photo upload queue failed', error),
-    ),
-  );
-
-  async function pushAndPull(): Promise<SyncFailure | null> {
-    try {
-      await pushOutbox(context);
-      await pullChanges(context);
-      void uploadPhotos();
-      return null;
-    } catch (error) {
-      if (error instanceof ApiError) return error.kind;
-      console.warn('Sync failed', error);
-      return 'storage_error';
-    }
-  }
-
-  const syncRecords = createSerialRunner(async () => {
-    syncStarted.emit();
-    syncFinished.emit(await pushAndPull());
+  const uploadPhotos = createSerialRunner(async () => {
+    await attemptOperation(() => uploadQueuedPhotos(context, signals.uploadsProgressed.emit));
+    await attemptOperation(() => deleteUnusedPhotoFiles(context));
+    signals.uploadsFinished.emit();
   });
 
-  return { syncRecords, uploadPhotos, syncStarted, syncFinished };
+  const syncRecords = createSerialRunner(async () => {
+    signals.syncStarted.emit();
+    // A push that keeps failing must not keep new jobs or accepted photos waiting.
+    const pushFailure = await attemptOperation(pushOutbox);
+    const pullFailure = await attemptOperation(() =>
+      pullChanges(context, signals.syncProgressed.emit),
+    );
+    // Attempts made with no connection would only put the uploads into backoff.
+    if (pullFailure !== 'unreachable') void uploadPhotos();
+    signals.syncFinished.emit(pullFailure ?? pushFailure);
+  });
+
+  return { syncRecords, uploadPhotos, ...signals };
 }
