@@ -7,14 +7,15 @@ import type { App, Dependencies } from './dependencies';
 import type { LogOptions } from './http/logging';
 import { PollingPushGateway } from './notifications/PollingPushGateway';
 import { createDiskFileStore } from './storage/fileStore';
+import { startWorker } from './worker/worker';
 
 export interface Server {
-  /** Not yet listening. `app.close()` drains requests and then releases the database. */
+  /** Not yet listening. `app.close()` drains requests, stops the worker and releases the database. */
   app: App;
   dependencies: Dependencies;
 }
 
-/** Creates the app with its production dependencies, on a migrated database. */
+/** Creates the app with its production dependencies, migrates, and starts the worker. */
 export async function createServer(config: Config, logOptions: LogOptions): Promise<Server> {
   const clock = { now: (): Date => new Date() };
   const database = connectDatabase(config.databaseUrl, (error) =>
@@ -28,10 +29,14 @@ export async function createServer(config: Config, logOptions: LogOptions): Prom
     publicUrl: config.publicUrl,
   };
   const app: App = await buildApp(dependencies, logOptions);
-  app.addHook('onClose', () => database.$client.end());
 
   await mkdir(config.fileStorageDirectory, { recursive: true });
   await migrateDatabase(database);
+  const worker = await startWorker(dependencies, app.log);
+  app.addHook('onClose', async () => {
+    await worker.stop();
+    await database.$client.end();
+  });
   return { app, dependencies };
 }
 

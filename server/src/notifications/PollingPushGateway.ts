@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Clock, PushGateway, PushMessageKind, PushPayload } from '@fieldvouch/domain';
-import { eq } from 'drizzle-orm';
-import { runChangeTransaction } from '../database/changeTransaction';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../database/connection';
-import { pushMessages, pushRegistrations, users } from '../database/schema';
+import { organisations, pushMessages, pushRegistrations, users } from '../database/schema';
 
 /** Stores each message for the recipient's next pull, so that no push vendor is needed. */
 export class PollingPushGateway implements PushGateway {
@@ -20,25 +19,21 @@ export class PollingPushGateway implements PushGateway {
       .onConflictDoUpdate({ target: pushRegistrations.token, set: registration });
   }
 
+  /**
+   * Takes the change number as `runChangeTransaction` does, but in the statement that inserts the
+   * message, so that a burst of sends never holds the organisation's lock across a round trip.
+   */
   async send(userId: string, kind: PushMessageKind, payload: PushPayload): Promise<void> {
-    const [recipient] = await this.database
-      .select({ orgId: users.orgId })
-      .from(users)
-      .where(eq(users.id, userId));
-    if (!recipient) throw new Error(`Push recipient not found: userId=${userId}`);
-
-    const message = {
-      id: randomUUID(),
-      userId,
-      kind,
-      payload,
-      createdAt: this.clock.now().toISOString(),
-    };
-    await runChangeTransaction(
-      this.database,
-      recipient.orgId,
-      ({ transaction, orgId, changeNumber }) =>
-        transaction.insert(pushMessages).values({ ...message, orgId, changeNumber }),
-    );
+    const { rowCount } = await this.database.execute(sql`
+      with organisation as (
+        update ${organisations} set change_counter = change_counter + 1
+        where id = (select org_id from ${users} where id = ${userId})
+        returning id, change_counter
+      )
+      insert into ${pushMessages} (id, org_id, change_number, user_id, kind, payload, created_at)
+      select ${randomUUID()}, id, change_counter, ${userId}, ${kind}, ${JSON.stringify(payload)},
+        ${this.clock.now().toISOString()}
+      from organisation`);
+    if (rowCount === 0) throw new Error(`Push recipient not found: userId=${userId}`);
   }
 }

@@ -3,6 +3,9 @@ import type { PushResponse } from '@fieldvouch/domain';
 import { runChangeTransaction } from '../database/changeTransaction';
 import type { Dependencies } from '../dependencies';
 import { HttpError } from '../http/errors';
+import { listAnnouncements } from '../notifications/announcements';
+import { startSendAttempts } from '../notifications/attemptSends';
+import { recordSends } from '../notifications/recordSends';
 import { getPhotoFileKey } from '../photos/photoFiles';
 import { createCalendar } from '../schedules/recurrence';
 import { loadKnownIds, loadRecordStore } from './loadPushState';
@@ -10,14 +13,15 @@ import { listDeletions, savePushOutcome } from './savePushOutcome';
 
 /** Applies one push request in one transaction: load in bulk, evaluate in order, write in bulk. */
 export async function processPush(
-  { database, fileStore, clock }: Dependencies,
+  dependencies: Dependencies,
   { orgId, user }: { orgId: string; user: { id: string } },
   receivedItems: unknown[],
 ): Promise<PushResponse> {
+  const { database, fileStore, clock } = dependencies;
   const parsedItems = parsePushItems(receivedItems);
   const items = parsedItems.flatMap((parsedItem) => parsedItem.item ?? []);
 
-  const outcome = await runChangeTransaction(database, orgId, async (change) => {
+  const { outcome, sends } = await runChangeTransaction(database, orgId, async (change) => {
     const store = await loadRecordStore(change, user.id, items);
     const knownIds = await loadKnownIds(change, store, items);
     const actor = store.users.get(user.id);
@@ -32,9 +36,14 @@ export async function processPush(
     };
     const evaluatedOutcome = evaluatePush(context, parsedItems, knownIds);
     await savePushOutcome(change, store, parsedItems, evaluatedOutcome);
-    return evaluatedOutcome;
+    const announcements = listAnnouncements(evaluatedOutcome.appliedItems, actor.id);
+    return {
+      outcome: evaluatedOutcome,
+      sends: await recordSends(change.transaction, announcements, context.now),
+    };
   });
 
+  await startSendAttempts(dependencies, sends);
   for (const { table, id } of listDeletions(outcome)) {
     if (table === 'photos') await fileStore.deleteFile(getPhotoFileKey(orgId, id));
   }
