@@ -2,6 +2,7 @@ export * from './fixtures/itemFixtures';
 export * from './fixtures/jobFixtures';
 export * from './fixtures/photoFixtures';
 export * from './fixtures/setupFixtures';
+export * from './harness/jobSetup';
 export * from './harness/TestClient';
 export * from './harness/TestNetwork';
 export * from './harness/testOrganisation';

@@ -1,4 +1,4 @@
-import { createTestOrganisation, createUpsertItem } from '@fieldvouch/fakes';
+import { createTestOrganisation, createUpsertItem, createUserRow } from '@fieldvouch/fakes';
 import { expect, it } from 'vitest';
 import { sessions } from '../../src/database/schema';
 import { startTestServer } from '../support/testServer';
@@ -11,13 +11,7 @@ async function getPullStatus(client) {
 }
 
 function createActivationItem({ userId }, active) {
-  return createUpsertItem('users', {
-    id: userId,
-    displayName: 'Erin',
-    role: 'engineer',
-    teamIds: [],
-    active,
-  });
+  return createUpsertItem('users', createUserRow({ id: userId, active }));
 }
 
 it('stores no token in plain text', async () => {

@@ -30,6 +30,16 @@ export class TestClient {
     if (conflicts.length > 0) throw new Error(`Push has conflicts: ${JSON.stringify(conflicts)}`);
   }
 
+  /** Returns, for each item, `accepted` or its conflict code. */
+  async pushForResults(items: { id: string }[]): Promise<(string | undefined)[]> {
+    const { acceptedIds, conflicts } = await this.pushItems(items);
+    return items.map(({ id }) =>
+      acceptedIds.includes(id)
+        ? 'accepted'
+        : conflicts.find((conflict) => conflict.id === id)?.code,
+    );
+  }
+
   async pullPage(cursor = ''): Promise<PullResponse> {
     const { body } = await this.sendRequest(
       'GET',
