@@ -1,0 +1,52 @@
+import {
+  createActionItem,
+  createApprovalItems,
+  createTestOrganisation,
+  setUpSubmittedJob,
+} from '@fieldvouch/fakes';
+import { describe, expect, it } from 'vitest';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+
+it('returns a job that has left the pull scope, with its rows and actions', async () => {
+  const { engineer, supervisor, job } = await setUpSubmittedJob(server);
+  await supervisor.pushAcceptedItems([
+    createActionItem(job, { ownerUserId: engineer.userId }),
+    ...createApprovalItems(job),
+  ]);
+  server.clock.advanceTime(30 * 24 * 60 * 60_000);
+
+  const { body } = await supervisor.sendRequest('GET', `/jobs/${job.id}`);
+
+  expect(body.rows).toMatchObject({
+    jobs: [{ status: 'approved' }],
+    step_answers: [{ value: 'pass' }],
+    remedial_actions: [{ status: 'open' }],
+  });
+});
+
+describe.each(['/jobs/:id', '/jobs/:id/audit-events'])('GET %s', (route) => {
+  async function getStatus(client, job) {
+    return (await client.sendRequest('GET', route.replace(':id', job.id))).status;
+  }
+
+  it('answers 403 to an unassigned engineer', async () => {
+    const { teammate, job } = await setUpSubmittedJob(server);
+
+    expect(await getStatus(teammate, job)).toBe(403);
+  });
+
+  it('answers 404 to another organisation', async () => {
+    const { job } = await setUpSubmittedJob(server);
+    const { admin } = await createTestOrganisation(server);
+
+    expect(await getStatus(admin, job)).toBe(404);
+  });
+
+  it('answers 400 to an id that is not a UUID', async () => {
+    const { admin } = await createTestOrganisation(server);
+
+    expect(await getStatus(admin, { id: '42' })).toBe(400);
+  });
+});
