@@ -14,8 +14,11 @@ import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findRecord, selectRecords } from '../records';
 import { assets, assetTemplates, sites, stepTemplates, taskTypes, teams, users } from '../schema';
 
+/** Sorts "Block 2" before "Block 10". */
+const NAME_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
+
 export function compareNames(left: { name: string }, right: { name: string }): number {
-  return left.name.localeCompare(right.name);
+  return NAME_COLLATOR.compare(left.name, right.name);
 }
 
 export function selectActiveSites(database: SqliteDatabase): Site[] {
@@ -26,12 +29,22 @@ export function selectActiveTaskTypes(database: SqliteDatabase): TaskType[] {
   return selectRecords(database, 'task_types', isNull(taskTypes.archivedAt)).sort(compareNames);
 }
 
+/** Returns the active task types, plus `selectedId` even if archived. */
+export function selectTaskTypeChoices(
+  database: SqliteDatabase,
+  selectedId: string | null,
+): TaskType[] {
+  return selectRecords(database, 'task_types')
+    .filter((taskType) => taskType.archivedAt === null || taskType.id === selectedId)
+    .sort(compareNames);
+}
+
 export function selectActiveTeams(database: SqliteDatabase): Team[] {
   return selectRecords(database, 'teams', isNull(teams.archivedAt)).sort(compareNames);
 }
 
 function compareDisplayNames(left: User, right: User): number {
-  return left.displayName.localeCompare(right.displayName);
+  return NAME_COLLATOR.compare(left.displayName, right.displayName);
 }
 
 export function selectActiveUsers(database: SqliteDatabase): User[] {
@@ -51,18 +64,17 @@ export function selectTeamChoices(database: SqliteDatabase, selectedIds: string[
     .sort(compareNames);
 }
 
-export function selectActiveAssetTemplates(
+/** Returns the active templates of a task type, plus `selectedId` even if archived. */
+export function selectAssetTemplateChoices(
   database: SqliteDatabase,
   taskTypeId: string,
+  selectedId: string | null = null,
 ): AssetTemplate[] {
-  return selectRecords(
-    database,
-    'asset_templates',
-    and(eq(assetTemplates.taskTypeId, taskTypeId), isNull(assetTemplates.archivedAt)),
-  ).sort(compareNames);
+  return selectRecords(database, 'asset_templates', eq(assetTemplates.taskTypeId, taskTypeId))
+    .filter((template) => template.archivedAt === null || template.id === selectedId)
+    .sort(compareNames);
 }
 
-/** Omits the assets of an archived task type. */
 export function selectActiveSiteAssets(
   database: SqliteDatabase,
   siteId: string,
@@ -71,7 +83,7 @@ export function selectActiveSiteAssets(
     .select({ ...getTableColumns(assets), taskTypeName: taskTypes.name })
     .from(assets)
     .innerJoin(taskTypes, eq(taskTypes.id, assets.taskTypeId))
-    .where(and(eq(assets.siteId, siteId), isNull(assets.archivedAt), isNull(taskTypes.archivedAt)))
+    .where(and(eq(assets.siteId, siteId), isNull(assets.archivedAt)))
     .all()
     .sort(compareNames);
 }

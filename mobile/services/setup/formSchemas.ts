@@ -37,13 +37,19 @@ export const assetFormSchema = assetRowSchema.extend({
 export const stepDraftSchema = z.object(stepRowSchema.shape).omit({ id: true, order: true });
 export type StepDraft = z.infer<typeof stepDraftSchema>;
 
-export const taskTypeDraftSchema = taskTypeRowSchema
-  .omit({ version: true })
-  .extend({ steps: z.array(stepDraftSchema).min(1, 'Add at least one step') });
-export type TaskTypeDraft = z.infer<typeof taskTypeDraftSchema>;
-
 export const assetTemplateDraftSchema = taskTypeRowSchema.shape.assetTemplates.element;
 export type AssetTemplateDraft = z.infer<typeof assetTemplateDraftSchema>;
+
+export const taskTypeFormSchema = taskTypeRowSchema.pick({
+  id: true,
+  name: true,
+  certificateTitle: true,
+});
+
+export interface TaskTypeDraft extends z.infer<typeof taskTypeFormSchema> {
+  steps: StepDraft[];
+  assetTemplates: AssetTemplateDraft[];
+}
 
 const POSITION_MESSAGE = 'Enter a whole number, 1 or more';
 const positionSchema = typedNumberSchema.pipe(z.int(POSITION_MESSAGE).min(1, POSITION_MESSAGE));

@@ -1,0 +1,1 @@
+export { TaskTypeForm as default } from '@/components/setup/taskTypes/TaskTypeForm';
