@@ -3,7 +3,7 @@ import {
   riskLevelRowSchema,
   STANDARD_RISK_LEVELS,
 } from '@fieldvouch/domain';
-import type { RiskLevel } from '@fieldvouch/domain';
+import type { RiskLevel, RiskLevelRow } from '@fieldvouch/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -28,7 +28,7 @@ const SCORE_OPTIONS = STANDARD_RISK_LEVELS.map(({ score }) => ({
 export function RiskLevelForm({ riskLevel }: { riskLevel: RiskLevel | null }): ReactNode {
   const context = useServiceContext();
   const id = useRecordId(riskLevel?.id);
-  const form = useForm({
+  const form = useForm<RiskLevelRow, unknown, RiskLevelRow>({
     resolver: zodResolver(riskLevelRowSchema),
     defaultValues: {
       id,

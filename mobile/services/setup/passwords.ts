@@ -27,7 +27,13 @@ export async function changeOwnPassword(
       passwordResponseSchema,
     );
   } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== 'access_denied') throw error;
-    throw new FieldError('currentPassword', 'This is not your current password');
+    const code = error instanceof ApiError ? error.code : null;
+    if (code === 'access_denied') {
+      throw new FieldError('currentPassword', 'This is not your current password');
+    }
+    if (code === 'too_many_requests') {
+      throw new FieldError('currentPassword', 'Too many wrong passwords. Try again in 15 minutes.');
+    }
+    throw error;
   }
 }

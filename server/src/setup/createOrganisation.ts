@@ -9,6 +9,11 @@ import { createUser } from './createUser';
 const timeZoneSchema = z
   .string()
   .trim()
+  // Intl accepts abbreviations, and reads "BST" as Asia/Dhaka.
+  .regex(
+    /\/|^UTC$/i,
+    'Expected an Area/City name like Europe/London, not an abbreviation or offset',
+  )
   .transform((timeZone, context) => {
     try {
       return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;

@@ -6,16 +6,20 @@ import { migrateDatabase } from '../database/migrate';
 import { createOrganisation, newOrganisationSchema } from './createOrganisation';
 import type { NewOrganisation } from './createOrganisation';
 
+const OPTIONS = {
+  name: { type: 'string' },
+  'certificate-prefix': { type: 'string' },
+  'time-zone': { type: 'string' },
+  'admin-email': { type: 'string' },
+  'admin-name': { type: 'string' },
+} as const;
+
 function readArguments(): NewOrganisation {
-  const { values } = parseArgs({
-    options: {
-      name: { type: 'string' },
-      'certificate-prefix': { type: 'string' },
-      'time-zone': { type: 'string' },
-      'admin-email': { type: 'string' },
-      'admin-name': { type: 'string' },
-    },
-  });
+  const { values } = parseArgs({ options: OPTIONS });
+  const missingNames = Object.keys(OPTIONS).filter((name) => !(name in values));
+  if (missingNames.length > 0) {
+    throw new Error(`Missing options: ${missingNames.map((name) => `--${name}`).join(', ')}`);
+  }
   if (!process.env.ADMIN_PASSWORD) {
     throw new Error("Set ADMIN_PASSWORD to the first administrator's password.");
   }

@@ -1,28 +1,36 @@
 import type { ChangePasswordRequest, ResetPasswordRequest } from '@fieldvouch/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import { appendAuditEvents, createServerEvent } from '../audit/auditEvents';
+import { clearPasswordAttempts, countPasswordAttempt } from '../auth/passwordAttempts';
 import { hashPassword, verifyPassword } from '../auth/passwordHashes';
 import type { Session } from '../auth/sessions';
 import { runChangeTransaction } from '../database/changeTransaction';
 import type { Change } from '../database/changeTransaction';
 import type { Executor } from '../database/connection';
-import { findRecord } from '../database/records';
-import { credentials, sessions } from '../database/schema';
+import { credentials, sessions, users } from '../database/schema';
 import { HttpError } from '../http/errors';
 
-async function findPasswordHash(executor: Executor, userId: string): Promise<string | undefined> {
-  const [credential] = await executor
-    .select()
-    .from(credentials)
-    .where(eq(credentials.userId, userId));
-  return credential?.passwordHash;
+interface Account {
+  userId: string;
+  email: string;
+  passwordHash: string;
+}
+
+async function requireAccount(executor: Executor, orgId: string, userId: string): Promise<Account> {
+  const [account] = await executor
+    .select({ userId: users.id, email: users.email, passwordHash: credentials.passwordHash })
+    .from(users)
+    .innerJoin(credentials, eq(credentials.userId, users.id))
+    .where(and(eq(users.id, userId), eq(users.orgId, orgId)));
+  if (!account) throw new HttpError('not_found', `User not found: id=${userId}`);
+  return account;
 }
 
 /** Revokes every session of `userId` except the requesting `session`, which can go on syncing. */
 async function savePasswordHash(
   change: Change,
   session: Session,
-  { userId, passwordHash }: { userId: string; passwordHash: string },
+  { userId, email, passwordHash }: Account,
   now: Date,
 ): Promise<void> {
   const { transaction } = change;
@@ -30,6 +38,7 @@ async function savePasswordHash(
   await transaction
     .delete(sessions)
     .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, session.tokenHash)));
+  await clearPasswordAttempts(transaction, email);
   await appendAuditEvents(change, [
     createServerEvent('password_changed', {
       entity: 'users',
@@ -55,12 +64,10 @@ export async function resetPassword(
       'Own password requires currentPassword: use POST /auth/password',
     );
   }
-  if (!(await findRecord(executor, session.orgId, 'users', userId))) {
-    throw new HttpError('not_found', `User not found: id=${userId}`);
-  }
+  const account = await requireAccount(executor, session.orgId, userId);
   const passwordHash = await hashPassword(newPassword);
   await runChangeTransaction(executor, session.orgId, (change) =>
-    savePasswordHash(change, session, { userId, passwordHash }, now),
+    savePasswordHash(change, session, { ...account, passwordHash }, now),
   );
 }
 
@@ -71,17 +78,18 @@ export async function changeOwnPassword(
   { currentPassword, newPassword }: ChangePasswordRequest,
   now: Date,
 ): Promise<void> {
-  const userId = session.user.id;
-  const verifiedHash = await findPasswordHash(executor, userId);
-  if (!(await verifyPassword(currentPassword, verifiedHash))) {
+  const account = await requireAccount(executor, session.orgId, session.user.id);
+  await countPasswordAttempt(executor, account.email, now);
+  if (!(await verifyPassword(currentPassword, account.passwordHash))) {
     throw new HttpError('access_denied', 'currentPassword does not match');
   }
   const passwordHash = await hashPassword(newPassword);
   await runChangeTransaction(executor, session.orgId, async (change) => {
     // bcrypt runs outside the organisation's lock, so a reset can have committed meanwhile.
-    if ((await findPasswordHash(change.transaction, userId)) !== verifiedHash) {
+    const lockedAccount = await requireAccount(change.transaction, session.orgId, account.userId);
+    if (lockedAccount.passwordHash !== account.passwordHash) {
       throw new HttpError('access_denied', 'currentPassword was replaced during the request');
     }
-    await savePasswordHash(change, session, { userId, passwordHash }, now);
+    await savePasswordHash(change, session, { ...account, passwordHash }, now);
   });
 }

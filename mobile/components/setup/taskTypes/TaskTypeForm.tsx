@@ -74,7 +74,8 @@ export function TaskTypeForm(): ReactNode {
   }
 
   function openItem(key: string): void {
-    router.navigate(`/setup/task-types/${savedTaskType?.id ?? NEW_RECORD_ID}/${section}/${key}`);
+    const routeId = savedTaskType?.id ?? NEW_RECORD_ID;
+    router.navigate(`/setup/task-types/${routeId}/${section}/${encodeURIComponent(key)}`);
   }
 
   const saveCommand = useSubmitCommand(form, async (fields) => {
