@@ -1,7 +1,15 @@
-import { TZDate } from '@date-fns/tz';
 import { getLocalDate } from '@fieldvouch/domain';
 import type { Calendar, Occurrence, Schedule } from '@fieldvouch/domain';
-import { addDays, addMonths, differenceInCalendarDays, differenceInCalendarMonths } from 'date-fns';
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  differenceInCalendarMonths,
+  parseISO,
+} from 'date-fns';
+import { convertToInstant, convertToWallTime } from './wallTime';
+
+// Arithmetic here is on calendar dates only, so the time zone of the process has no effect.
 
 const GENERATION_HORIZON_DAYS = 60;
 
@@ -12,22 +20,23 @@ function getIntervalDays({ rule, n }: Recurrence): number {
   return rule === 'every_n' && n !== null ? n : 1;
 }
 
-/** Counts from `start` rather than the previous occurrence: 31 Jan, 28 Feb, 31 Mar. */
-function getOccurrence(recurrence: Recurrence, start: TZDate, occurrenceIndex: number): Occurrence {
-  const due =
+/** Counts from `startDate` rather than the previous occurrence: 31 Jan, 28 Feb, 31 Mar. */
+function getOccurrenceDate(recurrence: Recurrence, startDate: string, index: number): string {
+  return getLocalDate(
     recurrence.rule === 'monthly'
-      ? addMonths(start, occurrenceIndex)
-      : addDays(start, occurrenceIndex * getIntervalDays(recurrence));
-  return { date: getLocalDate(due), due: new Date(due.getTime()).toISOString() };
+      ? addMonths(parseISO(startDate), index)
+      : addDays(parseISO(startDate), index * getIntervalDays(recurrence)),
+  );
 }
 
 /** Returns the index of an occurrence that is not after the first one on or after `today`. */
-function getFirstCandidateIndex(recurrence: Recurrence, start: TZDate, today: TZDate): number {
+function getFirstCandidateIndex(recurrence: Recurrence, startDate: string, today: string): number {
   const elapsedIntervalCount =
     recurrence.rule === 'monthly'
-      ? differenceInCalendarMonths(today, start)
-      : Math.floor(differenceInCalendarDays(today, start) / getIntervalDays(recurrence));
-  return Math.max(0, elapsedIntervalCount);
+      ? differenceInCalendarMonths(parseISO(today), parseISO(startDate))
+      : differenceInCalendarDays(parseISO(today), parseISO(startDate)) /
+        getIntervalDays(recurrence);
+  return Math.max(0, Math.floor(elapsedIntervalCount));
 }
 
 /**
@@ -39,26 +48,26 @@ export function listOccurrences(
   now: string,
   timeZone: string,
 ): Occurrence[] {
-  const start = new TZDate(recurrence.start, timeZone);
-  if (recurrence.rule === 'none') return [{ date: getLocalDate(start), due: recurrence.start }];
+  const { start, rule, until } = recurrence;
+  const { date: startDate, time } = convertToWallTime(start, timeZone);
+  if (rule === 'none') return [{ date: startDate, due: start }];
 
-  const today = new TZDate(now, timeZone);
-  const firstDate = getLocalDate(today);
-  const horizonDate = getLocalDate(addDays(today, GENERATION_HORIZON_DAYS));
-  const lastDate =
-    recurrence.until !== null && recurrence.until < horizonDate ? recurrence.until : horizonDate;
+  const today = convertToWallTime(now, timeZone).date;
+  const horizonDate = getLocalDate(addDays(parseISO(today), GENERATION_HORIZON_DAYS));
+  const lastDate = until !== null && until < horizonDate ? until : horizonDate;
 
   const occurrences: Occurrence[] = [];
-  for (let index = getFirstCandidateIndex(recurrence, start, today); ; index += 1) {
-    const occurrence = getOccurrence(recurrence, start, index);
-    if (occurrence.date > lastDate) return occurrences;
-    if (occurrence.date >= firstDate) occurrences.push(occurrence);
+  for (let index = getFirstCandidateIndex(recurrence, startDate, today); ; index += 1) {
+    const date = getOccurrenceDate(recurrence, startDate, index);
+    if (date > lastDate) return occurrences;
+    const due = index === 0 ? start : convertToInstant({ date, time }, timeZone);
+    if (date >= today) occurrences.push({ date, due });
   }
 }
 
 export function createCalendar(timeZone: string): Calendar {
   return {
-    getDate: (instant) => getLocalDate(new TZDate(instant, timeZone)),
+    getDate: (instant) => convertToWallTime(instant, timeZone).date,
     listOccurrences: (schedule, now) => listOccurrences(schedule, now, timeZone),
   };
 }
