@@ -1,7 +1,9 @@
 import { isJobOpen } from '@fieldvouch/domain';
 import type { Assignment, Job } from '@fieldvouch/domain';
 import { eq } from 'drizzle-orm';
+import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { selectJobSummaries } from '@/database/queries/jobs';
+import type { JobSummary } from '@/database/queries/jobs';
 import { jobs } from '@/database/schema';
 import type { ServiceContext } from '../context';
 import { UserFacingError } from '../errorMessages';
@@ -13,8 +15,13 @@ export interface JobEdit {
   assignment?: Assignment;
 }
 
+/** Returns null for a deleted job. */
+export function findJobSummary(database: SqliteDatabase, jobId: string): JobSummary | null {
+  return selectJobSummaries(database, eq(jobs.id, jobId))[0] ?? null;
+}
+
 function requireExistingJob({ database }: ServiceContext, jobId: string): Job {
-  const [summary] = selectJobSummaries(database, eq(jobs.id, jobId));
+  const summary = findJobSummary(database, jobId);
   if (!summary) throw new UserFacingError('This job has been deleted.');
   return summary.job;
 }

@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { closeScreen } from '@/components/layout/navigation';
+import { ScheduleFormScreen } from '@/components/schedules/ScheduleFormScreen';
+import { ScheduleUnavailableScreen } from '@/components/schedules/ScheduleUnavailableScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { selectAssigneeOptions } from '@/services/schedules/assignees';
+import { getScheduleFormValues } from '@/services/schedules/scheduleForm';
+import { findScheduleSummary } from '@/services/schedules/scheduleQueries';
+
+export default function EditScheduleScreen(): ReactNode {
+  const { scheduleId } = useLocalSearchParams<{ scheduleId: string }>();
+  const summary = useLiveQuery(findScheduleSummary, scheduleId);
+  const assigneeOptions = useLiveQuery(selectAssigneeOptions);
+  if (!summary || summary.schedule.archivedAt !== null) return <ScheduleUnavailableScreen />;
+
+  return (
+    <ScheduleFormScreen
+      title="Edit schedule"
+      defaultValues={getScheduleFormValues(summary.schedule, assigneeOptions)}
+      renderSubject={() => (
+        <>
+          <Text variant="title">{summary.siteName}</Text>
+          <Text>{summary.taskTypeName}</Text>
+          <Banner
+            tone="information"
+            message="Changes apply to future jobs. Jobs that are overdue, started or finished stay as they are."
+          />
+        </>
+      )}
+      onSaved={closeScreen}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { isJobOpen } from '@fieldvouch/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SectionList } from 'react-native';
+import { useCardListProps } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { DeleteScheduleButton } from '@/components/schedules/DeleteScheduleButton';
+import { ScheduledJobCard } from '@/components/schedules/ScheduledJobCard';
+import { ScheduleFacts } from '@/components/schedules/ScheduleFacts';
+import { ScheduleUnavailableScreen } from '@/components/schedules/ScheduleUnavailableScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useNow } from '@/hooks/useNow';
+import { findScheduleSummary, selectScheduleJobs } from '@/services/schedules/scheduleQueries';
+
+export default function ScheduleScreen(): ReactNode {
+  const { scheduleId } = useLocalSearchParams<{ scheduleId: string }>();
+  const now = useNow();
+  const listProps = useCardListProps();
+  const summary = useLiveQuery(findScheduleSummary, scheduleId);
+  const jobs = useLiveQuery(selectScheduleJobs, scheduleId);
+  if (!summary) return <ScheduleUnavailableScreen />;
+
+  const isEditable = summary.schedule.archivedAt === null;
+  const groups = [
+    { title: 'Jobs to do', data: jobs.filter(isJobOpen) },
+    { title: 'Recently done', data: jobs.filter((job) => !isJobOpen(job)).reverse() },
+  ];
+
+  return (
+    <Screen
+      title="Schedule details"
+      footer={
+        isEditable && (
+          <Button
+            icon="create-outline"
+            label="Edit schedule"
+            onPress={() => router.navigate(`/schedules/${scheduleId}/edit`)}
+          />
+        )
+      }
+    >
+      <SectionList
+        {...listProps}
+        sections={groups.filter((group) => group.data.length > 0)}
+        stickySectionHeadersEnabled={false}
+        keyExtractor={(job) => job.id}
+        renderItem={({ item }) => <ScheduledJobCard job={item} now={now} />}
+        renderSectionHeader={({ section }) => (
+          <Text variant="strong" role="heading">
+            {section.title} ({section.data.length})
+          </Text>
+        )}
+        ListHeaderComponent={
+          <Card>
+            <ScheduleFacts summary={summary} />
+            {isEditable && <DeleteScheduleButton scheduleId={scheduleId} />}
+          </Card>
+        }
+        ListFooterComponent={
+          <Text variant="secondary">
+            Repeating jobs appear 60 days before they are due. Older jobs are in Reports.
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}

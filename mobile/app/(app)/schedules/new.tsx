@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { FormChoiceField } from '@/components/forms/FormChoiceField';
+import { ScheduleFormScreen } from '@/components/schedules/ScheduleFormScreen';
+import { SetupNeededScreen } from '@/components/schedules/SetupNeededScreen';
+import type { ChoiceOption } from '@/components/ui/ChoiceField';
+import { selectActiveSites, selectActiveTaskTypes } from '@/database/queries/setup';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useServiceContext } from '@/hooks/useSession';
+import { createScheduleFormValues } from '@/services/schedules/scheduleForm';
+
+function createOption({ id, name }: { id: string; name: string }): ChoiceOption {
+  return { value: id, label: name };
+}
+
+export default function NewScheduleScreen(): ReactNode {
+  const { adapters, clock } = useServiceContext();
+  const siteOptions = useLiveQuery(selectActiveSites).map(createOption);
+  const taskTypeOptions = useLiveQuery(selectActiveTaskTypes).map(createOption);
+  const [defaultValues] = useState(() =>
+    createScheduleFormValues(adapters.createId(), clock.now()),
+  );
+  if (siteOptions.length === 0) return <SetupNeededScreen missingRecord="site" />;
+  if (taskTypeOptions.length === 0) return <SetupNeededScreen missingRecord="task type" />;
+
+  return (
+    <ScheduleFormScreen
+      title="New schedule"
+      defaultValues={defaultValues}
+      renderSubject={(control) => (
+        <>
+          <FormChoiceField control={control} name="siteId" label="Site" options={siteOptions} />
+          <FormChoiceField
+            control={control}
+            name="taskTypeId"
+            label="Task type"
+            options={taskTypeOptions}
+          />
+        </>
+      )}
+      onSaved={() => router.replace(`/schedules/${defaultValues.id}`)}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList } from 'react-native';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { listAssetFindings, selectStepFindings } from '@/services/review/findings';
+import type { StepFinding } from '@/services/review/findings';
+import type { JobReview } from '@/services/review/jobReview';
+import { ActionCard } from '../actions/ActionCard';
+import { useCardListProps } from '../layout/CardList';
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { StepAnswerCard } from '../steps/StepAnswerCard';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { AssetResultCard } from './AssetResultCard';
+import { AssetFindingCard, StepFindingCard } from './FindingCards';
+import { ReviewSummary } from './ReviewSummary';
+import { SignatureCard } from './SignatureCard';
+import { VisitCard } from './VisitCard';
+
+/** The list mounts only the elements near the viewport, and identifies them by their `key`. */
+interface CardSection {
+  key: string;
+  data: ReactElement[];
+}
+
+function createSections(review: JobReview, stepFindings: StepFinding[]): CardSection[] {
+  const { outcomes, jobAssets, photos, actions, signatures } = review;
+  const actionPhotos = photos.filter((photo) => photo.actionId !== null);
+  return [
+    {
+      key: 'Failures and high risks',
+      data: [
+        ...stepFindings.map((finding) => (
+          <StepFindingCard key={finding.stepNumber} finding={finding} />
+        )),
+        ...listAssetFindings(review).map((finding) => (
+          <AssetFindingCard key={finding.asset.id} finding={finding} />
+        )),
+      ],
+    },
+    { key: 'Visit', data: [<VisitCard key="visit" review={review} />] },
+    {
+      key: 'Answers',
+      data: outcomes.map((outcome, index) => (
+        <StepAnswerCard key={outcome.step.id} outcome={outcome} stepNumber={index + 1} />
+      )),
+    },
+    {
+      key: 'Assets',
+      data: jobAssets.map((jobAsset) => (
+        <AssetResultCard key={jobAsset.asset.id} jobAsset={jobAsset} jobPhotos={photos} />
+      )),
+    },
+    {
+      key: 'Actions',
+      data: actions.map((action) => <ActionCard key={action.id} action={action} />),
+    },
+    {
+      key: 'Photos of actions',
+      data:
+        actionPhotos.length === 0
+          ? []
+          : [
+              <Card key="photos">
+                <PhotoGrid photos={actionPhotos} />
+              </Card>,
+            ],
+    },
+    {
+      key: 'Signatures',
+      data: [...signatures]
+        .sort((left, right) => right.jobVersion - left.jobVersion)
+        .map((signature) => (
+          <SignatureCard key={signature.id} signature={signature} review={review} />
+        )),
+    },
+  ];
+}
+
+export function JobReviewList({ review }: { review: JobReview }): ReactNode {
+  const listProps = useCardListProps();
+  const stepFindings = useLiveQuery(selectStepFindings, review);
+  return (
+    <SectionList
+      {...listProps}
+      sections={createSections(review, stepFindings).filter(({ data }) => data.length > 0)}
+      stickySectionHeadersEnabled={false}
+      renderItem={({ item }) => item}
+      renderSectionHeader={({ section }) => (
+        <Text variant="strong" role="heading">
+          {section.key}
+        </Text>
+      )}
+      ListHeaderComponent={<ReviewSummary review={review} />}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { findEffectiveSignature } from '@fieldvouch/domain';
+import type { Signature } from '@fieldvouch/domain';
+import type { ReactNode } from 'react';
+import type { JobReview } from '@/services/review/jobReview';
+import { SignatureImage } from '../signatures/SignatureImage';
+import { Card } from '../ui/Card';
+import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
+import { RecordOrigin } from './RecordOrigin';
+
+export function SignatureCard({
+  signature,
+  review,
+}: {
+  signature: Signature;
+  review: JobReview;
+}): ReactNode {
+  const { kind, signerName, svgPath, signedAt } = signature;
+  const userId = kind === 'engineer' ? review.job.submittedBy : review.job.approvedBy;
+  const isEffective = findEffectiveSignature(review.signatures, kind, userId) === signature;
+  return (
+    <Card>
+      <Text variant="strong">
+        {kind === 'engineer' ? 'Signed off by' : 'Approval signed by'} {signerName}
+      </Text>
+      {!isEffective && <Pill label="Earlier signature" tone="neutral" icon="time-outline" />}
+      <SignatureImage svgPath={svgPath} signerName={signerName} />
+      <RecordOrigin record={signature} recordedAt={signedAt} />
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { describeRecurrence } from '@/services/schedules/describeRecurrence';
+import type { ScheduleSummary } from '@/services/schedules/scheduleQueries';
+import { RowSyncBanner } from '../layout/RowSyncBanner';
+import { IconText } from '../ui/IconText';
+import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
+
+export function ScheduleFacts({ summary }: { summary: ScheduleSummary }): ReactNode {
+  const { schedule, siteName, taskTypeName, assigneeName, hasOpenJobs } = summary;
+  return (
+    <>
+      <Text variant="title">{siteName}</Text>
+      <Text>{taskTypeName}</Text>
+      {schedule.archivedAt !== null && <Pill label="Deleted" tone="neutral" icon="trash-outline" />}
+      <RowSyncBanner
+        rowId={schedule.id}
+        pendingMessage={hasOpenJobs ? 'Its jobs change after sync.' : 'Its jobs appear after sync.'}
+      />
+      <IconText icon="repeat-outline">{describeRecurrence(schedule)}</IconText>
+      <IconText icon={schedule.assigneeTeamId === null ? 'person-outline' : 'people-outline'}>
+        {assigneeName}
+      </IconText>
+    </>
+  );
+}
