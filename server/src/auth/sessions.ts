@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { SessionUser } from '@fieldvouch/domain';
 import { subHours } from 'date-fns';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { sessions, users } from '../database/schema';
 
@@ -24,6 +24,10 @@ export const sessionUserColumns = {
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
+}
+
+function getIdleCutoff(now: Date): string {
+  return subHours(now, SESSION_IDLE_TIMEOUT_HOURS).toISOString();
 }
 
 /** Returns the new bearer token. Only its hash is stored. */
@@ -53,7 +57,7 @@ export async function resumeSession(
     .where(
       and(
         eq(sessions.tokenHash, tokenHash),
-        gt(sessions.lastUsedAt, subHours(now, SESSION_IDLE_TIMEOUT_HOURS).toISOString()),
+        gt(sessions.lastUsedAt, getIdleCutoff(now)),
         eq(users.active, true),
       ),
     );
@@ -74,4 +78,8 @@ export async function revokeSession(executor: Executor, session: Session): Promi
 
 export async function revokeUserSessions(executor: Executor, userId: string): Promise<void> {
   await executor.delete(sessions).where(eq(sessions.userId, userId));
+}
+
+export async function deleteExpiredSessions(executor: Executor, now: Date): Promise<void> {
+  await executor.delete(sessions).where(lte(sessions.lastUsedAt, getIdleCutoff(now)));
 }

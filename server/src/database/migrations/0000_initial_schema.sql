@@ -378,6 +378,7 @@ CREATE INDEX "step_answers_job_id_index" ON "step_answers" USING btree ("job_id"
 CREATE INDEX "jobs_org_id_change_number_index" ON "jobs" USING btree ("org_id","change_number");--> statement-breakpoint
 CREATE INDEX "jobs_org_id_due_index" ON "jobs" USING btree ("org_id","due");--> statement-breakpoint
 CREATE INDEX "jobs_schedule_id_schedule_date_index" ON "jobs" USING btree ("schedule_id","schedule_date");--> statement-breakpoint
+CREATE INDEX "jobs_overdue_index" ON "jobs" USING btree ("due") WHERE status in ('scheduled', 'in_progress') and deletion_cause is null;--> statement-breakpoint
 CREATE INDEX "schedules_org_id_change_number_index" ON "schedules" USING btree ("org_id","change_number");--> statement-breakpoint
 CREATE INDEX "push_messages_user_id_change_number_index" ON "push_messages" USING btree ("user_id","change_number");--> statement-breakpoint
 CREATE INDEX "asset_templates_org_id_change_number_index" ON "asset_templates" USING btree ("org_id","change_number");--> statement-breakpoint

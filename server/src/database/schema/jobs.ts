@@ -1,4 +1,5 @@
 import type { JobStatus, ScheduleRule, StoredJob } from '@fieldvouch/domain';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -69,5 +70,8 @@ export const jobs = pgTable(
     index().on(table.orgId, table.changeNumber),
     index().on(table.orgId, table.due),
     index().on(table.scheduleId, table.scheduleDate),
+    index('jobs_overdue_index')
+      .on(table.due)
+      .where(sql`status in ('scheduled', 'in_progress') and deletion_cause is null`),
   ],
 );
