@@ -55,3 +55,6 @@ export type PullResponse = z.infer<typeof pullResponseSchema>;
 
 /** The response of `GET /jobs/:id`: the job with its rows and actions. Setup tables are empty. */
 export const jobResponseSchema = z.object({ rows: pulledRowsSchema });
+
+/** The response of `GET /jobs/unpublished`: approved jobs, including those outside the pull scope. */
+export const unpublishedJobsResponseSchema = z.object({ jobs: z.array(jobSchema) });

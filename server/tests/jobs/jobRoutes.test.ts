@@ -26,6 +26,26 @@ it('returns a job that has left the pull scope, with its rows and actions', asyn
   });
 });
 
+describe('GET /jobs/unpublished', () => {
+  it("lists the organisation's own approved job after it has left the pull scope", async () => {
+    const { supervisor, job } = await setUpSubmittedJob(server);
+    const other = await setUpSubmittedJob(server);
+    await supervisor.pushAcceptedItems(createApprovalItems(job));
+    await other.supervisor.pushAcceptedItems(createApprovalItems(other.job));
+    server.clock.advanceTime(30 * 24 * 60 * 60_000);
+
+    const { body } = await supervisor.sendRequest('GET', '/jobs/unpublished');
+
+    expect(body.jobs).toMatchObject([{ id: job.id }]);
+  });
+
+  it('answers 403 to an engineer', async () => {
+    const { engineer } = await createTestOrganisation(server);
+
+    expect((await engineer.sendRequest('GET', '/jobs/unpublished')).status).toBe(403);
+  });
+});
+
 describe.each(['/jobs/:id', '/jobs/:id/audit-events'])('GET %s', (route) => {
   async function getStatus(client, job) {
     return (await client.sendRequest('GET', route.replace(':id', job.id))).status;
