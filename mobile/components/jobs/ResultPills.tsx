@@ -25,3 +25,8 @@ export function StepResultPill({ result }: { result: StepResult }): ReactNode {
 export function AssetResultPill({ result }: { result: AssetResult }): ReactNode {
   return <Pill label={ASSET_RESULT_LABELS[result]} {...ASSET_RESULT_APPEARANCES[result]} />;
 }
+
+/** Marks a finding that has neither a remedial action nor a "no action" note. */
+export function ActionNeededPill(): ReactNode {
+  return <Pill label="Action needed" tone="warning" icon="warning-outline" />;
+}

@@ -1,5 +1,5 @@
 import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '@fieldvouch/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/hooks/useRuntime';
@@ -9,7 +9,10 @@ import { Field, inputStyles } from '../ui/Field';
 interface Props {
   /** Receives null when the pad is cleared or its strokes draw nothing. */
   onChange: (svgPath: string | null) => void;
-  /** A scrolling parent must stop scrolling during a stroke, or it takes the gesture. */
+  /**
+   * A scrolling parent must stop scrolling during a stroke, or it takes the gesture. Pass a function
+   * whose identity is stable.
+   */
   onDrawingChange: (isDrawing: boolean) => void;
   errorMessage?: string | null;
 }
@@ -17,6 +20,8 @@ interface Props {
 export function SignatureField({ onChange, onDrawingChange, errorMessage }: Props): ReactNode {
   const { SignaturePad } = useAdapters();
   const [clearCount, setClearCount] = useState(0);
+  // A pad that unmounts during a stroke never reports the stroke's end.
+  useEffect(() => () => onDrawingChange(false), [onDrawingChange]);
 
   function reportPath(svgPath: string | null): void {
     onDrawingChange(false);

@@ -1,6 +1,7 @@
 import { evaluateSteps } from '@fieldvouch/domain';
 import type {
   AssetCheck,
+  Certificate,
   Job,
   JobContents,
   RemedialAction,
@@ -15,6 +16,7 @@ import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findRecord, getRecord, selectRecords } from '../records';
 import {
   assetChecks,
+  certificates,
   jobs,
   photos,
   remedialActions,
@@ -110,4 +112,8 @@ export function getJobDetails(database: SqliteDatabase, job: Job): JobDetails {
 export function findJobDetails(database: SqliteDatabase, jobId: string): JobDetails | null {
   const job = findRecord(database, 'jobs', jobId);
   return job && getJobDetails(database, job);
+}
+
+export function findJobCertificate(database: SqliteDatabase, jobId: string): Certificate | null {
+  return selectRecords(database, 'certificates', eq(certificates.jobId, jobId))[0] ?? null;
 }

@@ -5,8 +5,7 @@ import { findJobDetails } from '@/database/queries/jobs';
 import type { JobDetails } from '@/database/queries/jobs';
 import { findRecord, selectRecords } from '@/database/records';
 import { findUndecidedAssetChecks, findUndecidedSteps } from '../actions/actionDecisions';
-
-const MAX_QUOTED_LENGTH = 70;
+import { truncateText } from './truncateText';
 
 /** "Undecided" means that it has neither a remedial action nor a "no action" note. */
 export interface SubmitBlockers {
@@ -35,9 +34,7 @@ export function isStepUndecided(database: SqliteDatabase, jobId: string, stepId:
 
 /** Returns "“Lid is on”" or "“Lid is on” and 2 other steps". */
 function formatNames([firstName = '', ...otherNames]: string[], noun: string): string {
-  const characters = [...firstName];
-  const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
-  const quotedName = `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
+  const quotedName = `“${truncateText(firstName)}”`;
   if (otherNames.length === 0) return quotedName;
   return `${quotedName} and ${formatCount(otherNames.length, `other ${noun}`)}`;
 }

@@ -1,6 +1,5 @@
 import { signatureRowSchema } from '@fieldvouch/domain';
 import { z } from 'zod';
-import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { getJobDetails } from '@/database/queries/jobs';
 import type { JobDetails } from '@/database/queries/jobs';
 import type { ServiceContext } from '../context';
@@ -37,14 +36,6 @@ export function serialiseJobContent({ job, outcomes, assetChecks }: JobDetails):
   });
 }
 
-/** Throws the reason when the job's steps or assets do not allow Submit. */
-export function requireSubmittableJob(database: SqliteDatabase, jobId: string): JobDetails {
-  const details = getJobDetails(database, requireEditableJob(database, jobId));
-  const blockerMessage = getBlockerMessage(findSubmitBlockers(database, details));
-  if (blockerMessage !== null) throw new UserFacingError(blockerMessage);
-  return details;
-}
-
 /** Records a new engineer signature and the Submit transition in one transaction. */
 export async function submitJob(
   context: ServiceContext,
@@ -56,7 +47,9 @@ export async function submitJob(
   const coordinates = await location.captureCoordinates();
 
   // Read after the await, during which a pull or a second call can change the job.
-  const details = requireSubmittableJob(database, jobId);
+  const details = getJobDetails(database, requireEditableJob(database, jobId));
+  const blockerMessage = getBlockerMessage(findSubmitBlockers(database, details));
+  if (blockerMessage !== null) throw new UserFacingError(blockerMessage);
   if (serialiseJobContent(details) !== signedContent) {
     throw new UserFacingError('This job changed after you signed. Check it and sign again.');
   }

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import type { AnswerEditor } from '@/hooks/useAnswerEditor';
+import { TextField } from '../ui/TextField';
+
+interface Props {
+  editor: AnswerEditor;
+  fieldName: 'value' | 'note';
+  label: string;
+}
+
+/** A multiline field that is saved on every keystroke. */
+export function AnswerTextField({ editor, fieldName, label }: Props): ReactNode {
+  return (
+    <TextField
+      multiline
+      label={label}
+      value={editor.fields[fieldName]}
+      onChangeText={(text) => editor.typeText(fieldName, text)}
+      onBlur={editor.finishTyping}
+      // A text answer is often a serial number or a tag, which autocorrect would alter.
+      autoCorrect={fieldName === 'note'}
+    />
+  );
+}
