@@ -1,6 +1,7 @@
-import { requiresAction } from '@fieldvouch/domain';
-import type { AssetCheck, RiskLevel, StepOutcome } from '@fieldvouch/domain';
+import { MAX_TEXT_LENGTH, requiresAction } from '@fieldvouch/domain';
+import type { AssetCheck, RemedialAction, RiskLevel, StepOutcome } from '@fieldvouch/domain';
 import type { JobDetails } from '@/database/queries/jobs';
+import { formatDate } from '../dateFormats';
 
 /**
  * Returns the steps that need an action or a "no action" note and have neither. `riskLevels` must
@@ -23,4 +24,10 @@ export function findUndecidedAssetChecks(details: JobDetails): AssetCheck[] {
       check.noActionNote === null &&
       !details.actions.some((action) => action.assetId === check.assetId),
   );
+}
+
+/** Returns the "no action" note that refers to the open `earlierAction`. */
+export function createAlreadyRaisedNote(earlierAction: RemedialAction): string {
+  const note = `Already raised on ${formatDate(earlierAction.createdAt)}: ${earlierAction.description}`;
+  return note.slice(0, MAX_TEXT_LENGTH);
 }

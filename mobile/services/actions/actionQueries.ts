@@ -1,9 +1,16 @@
 import type { Asset, RemedialAction, RiskLevel, Site } from '@fieldvouch/domain';
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findRecord } from '@/database/records';
 import { remedialActions, riskLevels } from '@/database/schema';
+import type { ActionSubject } from './actionSubjects';
+
+/** Earliest due date first, then highest risk. The query must join `riskLevels`. */
+export const URGENCY_ORDER = [
+  remedialActions.due,
+  desc(riskLevels.score),
+  remedialActions.createdAt,
+];
 
 /** The records that an action refers to by id. */
 export interface ActionReferences {
@@ -33,17 +40,26 @@ export function findAction(database: SqliteDatabase, actionId: string): Remedial
   return findRecord(database, 'remedial_actions', actionId);
 }
 
-/** Returns the open actions that match `condition`: earliest due date first, then highest risk. */
-function selectOpenActions(database: SqliteDatabase, condition: SQL | undefined): RemedialAction[] {
+/** Returns the open actions at the site, most urgent first. */
+export function selectOpenSiteActions(database: SqliteDatabase, siteId: string): RemedialAction[] {
   return database
     .select(getTableColumns(remedialActions))
     .from(remedialActions)
     .leftJoin(riskLevels, eq(riskLevels.id, remedialActions.riskLevelId))
-    .where(and(eq(remedialActions.status, 'open'), condition))
-    .orderBy(remedialActions.due, desc(riskLevels.score), remedialActions.createdAt)
+    .where(and(eq(remedialActions.status, 'open'), eq(remedialActions.siteId, siteId)))
+    .orderBy(...URGENCY_ORDER)
     .all();
 }
 
-export function selectOpenSiteActions(database: SqliteDatabase, siteId: string): RemedialAction[] {
-  return selectOpenActions(database, eq(remedialActions.siteId, siteId));
+/** Returns the open actions on the same step or asset at the site, from this or any other job. */
+export function selectOpenSubjectActions(
+  database: SqliteDatabase,
+  subject: ActionSubject,
+): RemedialAction[] {
+  if (subject.kind === 'hazard') return [];
+  return selectOpenSiteActions(database, subject.site.id).filter((action) =>
+    subject.kind === 'asset'
+      ? action.assetId === subject.asset.id
+      : action.taskTypeId === subject.taskType.id && action.stepKey === subject.step.stepKey,
+  );
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findRecord, selectRecords } from '@/database/records';
 import { assetChecks, assets } from '@/database/schema';
+import { matchesSearch } from '../search';
 
 export interface JobAsset {
   asset: Asset;
@@ -11,6 +12,19 @@ export interface JobAsset {
 
 /** Sorts "FE-2" before "FE-10". */
 const NUMERIC_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
+
+/** Returns "Calorifier (CAL-01)", or the name alone when the asset has no tag. */
+export function formatAssetName({ name, tag }: Pick<Asset, 'name' | 'tag'>): string {
+  return tag === '' ? name : `${name} (${tag})`;
+}
+
+/** Also matches a tag that is typed without its separators, such as "cal01" for "CAL-01". */
+export function matchesAssetSearch(
+  searchText: string,
+  { name, tag }: Pick<Asset, 'name' | 'tag'>,
+): boolean {
+  return matchesSearch(searchText, [name, tag, tag.replace(/[\s\-_./]/g, '')]);
+}
 
 function compareJobAssets({ asset: left }: JobAsset, { asset: right }: JobAsset): number {
   return (

@@ -1,0 +1,74 @@
+import type { RemedialAction } from '@fieldvouch/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useLocationUpdates } from '@/hooks/useLocationUpdates';
+import { usePermission } from '@/hooks/usePermission';
+import { useServiceContext } from '@/hooks/useSession';
+import { useSubmitCommand } from '@/hooks/useSubmitCommand';
+import { closureValuesSchema, createClosureSchema } from '@/services/actions/actionForms';
+import { closeAction } from '@/services/actions/updateAction';
+import { FormCard } from '../forms/FormCard';
+import { FormTextField } from '../forms/FormTextField';
+import { closeScreen } from '../layout/navigation';
+import { ScrollScreen } from '../layout/Screen';
+import { ErrorBanner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { PhotosField } from './PhotosField';
+import { RestoredDraftBanner } from './RestoredDraftBanner';
+
+export function CloseActionForm({ action }: { action: RemedialAction }): ReactNode {
+  const context = useServiceContext();
+  const isCameraDenied = usePermission('camera').status === 'denied';
+  const { form, isRestored, saveOnce } = useDraftForm({
+    draft: { key: `closeAction:${action.id}`, jobId: action.jobId, schema: closureValuesSchema },
+    schema: createClosureSchema(isCameraDenied),
+    defaultValues: { evidenceNote: '', photos: [] },
+    onSaved: closeScreen,
+  });
+  const photos = useController({ control: form.control, name: 'photos' });
+  const submitCommand = useSubmitCommand(form, (values) =>
+    saveOnce(() => closeAction(context, action.id, values)),
+  );
+  useLocationUpdates();
+
+  return (
+    <ScrollScreen
+      title="Close action"
+      footer={
+        <>
+          <ErrorBanner message={submitCommand.errorMessage} />
+          <Button label="Close action" onPress={submitCommand.run} />
+        </>
+      }
+    >
+      {isRestored && <RestoredDraftBanner />}
+      <FormCard>
+        <Text variant="strong" numberOfLines={3}>
+          {action.description}
+        </Text>
+        <FormTextField
+          control={form.control}
+          name="evidenceNote"
+          label="What was done?"
+          multiline
+        />
+        <PhotosField
+          label="Photo of the finished work"
+          hint={
+            isCameraDenied
+              ? 'Without the camera, you can close this with the note alone.'
+              : undefined
+          }
+          photos={photos.field.value}
+          onChange={photos.field.onChange}
+          errorMessage={photos.fieldState.error?.message}
+        />
+      </FormCard>
+      <Text variant="secondary">
+        Closing records your name and the time. A closed action cannot be reopened.
+      </Text>
+    </ScrollScreen>
+  );
+}

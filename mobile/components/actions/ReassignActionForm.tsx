@@ -1,0 +1,37 @@
+import type { RemedialAction } from '@fieldvouch/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useNow } from '@/hooks/useNow';
+import { useServiceContext } from '@/hooks/useSession';
+import { createAssignmentSchema } from '@/services/actions/actionForms';
+import { reassignAction } from '@/services/actions/updateAction';
+import { FormCard } from '../forms/FormCard';
+import { FormScreen } from '../forms/FormScreen';
+import { Text } from '../ui/Text';
+import { DueDateField, OwnerField } from './AssignmentFields';
+
+export function ReassignActionForm({ action }: { action: RemedialAction }): ReactNode {
+  const context = useServiceContext();
+  const now = useNow();
+  const form = useForm({
+    resolver: zodResolver(createAssignmentSchema(action.due, now)),
+    defaultValues: { ownerUserId: action.ownerUserId, due: action.due },
+  });
+
+  return (
+    <FormScreen
+      title="Change action"
+      form={form}
+      onSubmit={(values) => reassignAction(context, action.id, values)}
+    >
+      <FormCard>
+        <Text variant="strong" numberOfLines={3}>
+          {action.description}
+        </Text>
+        <OwnerField control={form.control} name="ownerUserId" />
+        <DueDateField control={form.control} name="due" />
+      </FormCard>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { AssetResult, Job } from '@fieldvouch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCommand } from '@/hooks/useCommand';
+import { useAdapters } from '@/hooks/useRuntime';
+import { useServiceContext } from '@/hooks/useSession';
+import { isAssetUndecided } from '@/services/assets/assetChecklist';
+import type { ChecklistItem } from '@/services/assets/assetChecklist';
+import {
+  addAssetPhoto,
+  canClearAssetCheck,
+  clearAssetCheck,
+  markAsset,
+} from '@/services/assets/assetChecks';
+import { formatAssetName } from '@/services/assets/jobAssets';
+import { canDeleteStepPhoto, deleteStepPhoto } from '@/services/jobs/stepPhotos';
+import { AddPhotoButton } from '../photos/AddPhotoButton';
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { Banner, ErrorBanner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { WrapRow } from '../ui/WrapRow';
+import { AssetCard } from './AssetCard';
+import { AssetDecision } from './AssetDecision';
+import { AssetResultButtons } from './AssetResultButtons';
+
+interface Props {
+  job: Job;
+  item: ChecklistItem;
+  isCameraDenied: boolean;
+}
+
+export function EditableAssetCard({ job, item, isCameraDenied }: Props): ReactNode {
+  const { asset, check, photos } = item;
+  const adapters = useAdapters();
+  const context = useServiceContext();
+  const reference = { jobId: job.id, assetId: asset.id };
+
+  function openActionPrompt(): void {
+    router.navigate(`/jobs/${job.id}/raise-action?assetId=${asset.id}`);
+  }
+
+  const markCommand = useCommand((result: AssetResult) => {
+    markAsset(context, reference, result);
+    adapters.playHaptic(result === 'checked' ? 'success' : 'error');
+    if (isAssetUndecided(context.database, job.id, asset.id)) openActionPrompt();
+  });
+
+  const clearCommand = useCommand(async () => {
+    const hasOnlyResult = photos.length === 0 && !check?.noActionNote;
+    const isConfirmed =
+      hasOnlyResult ||
+      (await adapters.requestConfirmation({
+        title: 'Clear this check?',
+        message: 'Any photos and note on it are deleted too.',
+        confirmLabel: 'Clear',
+        isDestructive: true,
+      }));
+    if (isConfirmed) clearAssetCheck(context, reference);
+  });
+
+  return (
+    <AssetCard asset={asset}>
+      <AssetResultButtons
+        label={formatAssetName(asset)}
+        value={check?.result ?? null}
+        onSelect={markCommand.run}
+      />
+      <ErrorBanner message={markCommand.errorMessage ?? clearCommand.errorMessage} />
+      {item.isUndecided && (
+        <Banner
+          tone="warning"
+          message="This needs an action, or a note that says why not."
+          action={{ label: 'Raise action', onPress: openActionPrompt }}
+        />
+      )}
+      <AssetDecision item={item} />
+      <PhotoGrid
+        photos={photos}
+        canDelete={(photo) => canDeleteStepPhoto(context.userId, job, photo)}
+        onDelete={(photo) => deleteStepPhoto(context, photo)}
+      />
+      {check && (
+        <WrapRow style={styles.controls}>
+          {!isCameraDenied && (
+            <AddPhotoButton onCapture={(photo) => addAssetPhoto(context, reference, photo)} />
+          )}
+          {canClearAssetCheck(context.userId, job, check, photos) && (
+            <Button variant="plain" label="Clear" onPress={clearCommand.run} />
+          )}
+        </WrapRow>
+      )}
+    </AssetCard>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { justifyContent: 'space-between' } });
