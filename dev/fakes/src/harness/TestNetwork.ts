@@ -42,9 +42,28 @@ export class TestNetwork {
   failNextRequest(urlPrefix: string, fault: NetworkFault): void {
     this.selectFault = ({ url }) => {
       if (!url.startsWith(urlPrefix)) return null;
-      this.selectFault = () => null;
+      this.clearFaults();
       return fault;
     };
+  }
+
+  /** Applies `fault` to every request whose URL starts with `urlPrefix`, until `clearFaults`. */
+  failEveryRequest(urlPrefix: string, fault: NetworkFault): void {
+    this.selectFault = ({ url }) => (url.startsWith(urlPrefix) ? fault : null);
+  }
+
+  /** Runs `operation` while the next request whose URL starts with `urlPrefix` is in flight. */
+  interceptNextRequest(urlPrefix: string, operation: () => unknown): void {
+    this.selectFault = async ({ url }) => {
+      if (!url.startsWith(urlPrefix)) return null;
+      this.clearFaults();
+      await operation();
+      return null;
+    };
+  }
+
+  clearFaults(): void {
+    this.selectFault = () => null;
   }
 
   async sendRequest(request: TestRequest): Promise<TestResponse> {
