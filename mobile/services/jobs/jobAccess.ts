@@ -18,7 +18,7 @@ export function getJobAccess(database: SqliteDatabase, jobId: string): JobAccess
 
 export function requireAssignedJob(database: SqliteDatabase, jobId: string): Job {
   if (getJobAccess(database, jobId) !== 'assignee') {
-    throw new UserFacingError('This job is no longer assigned to you.');
+    throw new UserFacingError('This job is not assigned to you.');
   }
   return getRecord(database, 'jobs', jobId);
 }

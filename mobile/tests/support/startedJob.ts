@@ -1,0 +1,63 @@
+import { createTaskTypeRow, scheduleTestJob, SIGNATURE_PATH_FIXTURE } from '@fieldvouch/fakes';
+import { sql } from 'drizzle-orm';
+import { findJobDetails } from '@/database/queries/jobs';
+import { startJob } from '@/services/jobs/startJob';
+import { saveStepAnswer } from '@/services/jobs/stepAnswers';
+import { addStepPhoto } from '@/services/jobs/stepPhotos';
+import { serialiseJobContent, submitJob } from '@/services/jobs/submitJob';
+import { storeCapturedPhoto } from '@/services/photos/photoFiles';
+import { signInOnPhone } from './testPhone';
+
+/** Schedules a team job with `steps`, signs the engineer in on `testPhone` and starts the job. */
+export async function startTestJob(organisation, testPhone, steps = [{}]) {
+  const job = await scheduleTestJob(organisation, {
+    taskType: createTaskTypeRow({ steps }),
+    assigneeTeamId: organisation.team.id,
+  });
+  const phone = await signInOnPhone(testPhone, organisation.engineer);
+  await startJob(phone.context, job.id);
+  await phone.syncAll();
+  return { phone, job };
+}
+
+export function getStepReference(job, stepIndex = 0) {
+  return { jobId: job.id, stepId: job.steps[stepIndex].id };
+}
+
+export function saveAnswer(phone, job, edits, stepIndex = 0) {
+  saveStepAnswer(phone.context, getStepReference(job, stepIndex), edits);
+}
+
+export function getOutcome(phone, job, stepIndex = 0) {
+  return findJobDetails(phone.database, job.id).outcomes[stepIndex];
+}
+
+export async function takeStepPhoto({ context }, job, stepIndex = 0) {
+  const capture = { uri: 'file:///cache/capture.jpg', takenAt: context.clock.now().toISOString() };
+  addStepPhoto(
+    context,
+    getStepReference(job, stepIndex),
+    await storeCapturedPhoto(context, capture),
+  );
+}
+
+/** Returns a sign-off whose signature covers the job as the phone stores it now. */
+export function createSignOff(phone, job) {
+  return {
+    signerName: 'Erin Vaughan',
+    svgPath: SIGNATURE_PATH_FIXTURE,
+    signedContent: serialiseJobContent(findJobDetails(phone.database, job.id)),
+  };
+}
+
+export function signAndSubmit(phone, job) {
+  return submitJob(phone.context, job.id, createSignOff(phone, job));
+}
+
+/** Makes each save fail after it has written its row. Returns the function that ends the fault. */
+export function simulateFullStorage({ database }) {
+  database.run(sql`
+    create trigger full_storage before insert on outbox
+    begin select raise(abort, 'database or disk is full'); end`);
+  return () => database.run(sql`drop trigger full_storage`);
+}
