@@ -59,8 +59,8 @@ export function ResetPasswordForm({ user }: { user: User }): ReactNode {
       <ConnectionNotice title="Connect to reset a password" />
       <FormCard>
         <Text>
-          {user.displayName} is signed out on every phone. Their unsynced work is kept, and is sent
-          when they sign in again.
+          {user.displayName} will be signed out on every phone. Their unsynced work is kept, and is
+          sent when they sign in again.
         </Text>
         <FormPasswordField
           control={form.control}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { selectTeamChoices } from '@/database/queries/setup';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { FormChipField } from '../forms/FormChipField';
+import { FormChoiceField } from '../forms/FormChoiceField';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { WrapRow } from '../ui/WrapRow';
@@ -37,7 +37,7 @@ export function UserAccessFields(): ReactNode {
 
   return (
     <>
-      <FormChipField
+      <FormChoiceField
         control={control}
         name="role"
         label="Role"

@@ -30,7 +30,7 @@ function createDeactivation(context: ServiceContext, { id, displayName }: User):
       requireDeactivationAllowed(context, id);
       return {
         title: `Deactivate ${displayName}?`,
-        message: `They are signed out, and work that is still on their phone cannot be sent until you reactivate them.\n\n${describeDependants(context, 'users', id)}`,
+        message: `They will be signed out, and work that is still on their phone cannot be sent until you reactivate them.\n\n${describeDependants(context, 'users', id)}`,
         confirmLabel: 'Deactivate',
       };
     },

@@ -1,5 +1,6 @@
 import type { AssetRow, SiteRow } from '@fieldvouch/domain';
 import { selectActiveSites } from '@/database/queries/setup';
+import { requireDistinctAsset } from '../assets/assetIdentity';
 import type { ServiceContext } from '../context';
 import { FieldError } from '../fieldError';
 import { isSameName } from './names';
@@ -17,5 +18,6 @@ export function saveSite(context: ServiceContext, row: SiteRow): void {
 }
 
 export function saveAsset(context: ServiceContext, row: AssetRow): void {
+  requireDistinctAsset(context.database, row);
   recordSetupChanges(context, [{ table: 'assets', op: 'upsert', row }]);
 }

@@ -8,7 +8,7 @@ import { stepFormSchema } from '@/services/setup/formSchemas';
 import { removeStep, upsertStep } from '@/services/setup/taskTypeDrafts';
 import { formatTypedNumber } from '@/services/setup/typedNumbers';
 import { FormCard } from '../../forms/FormCard';
-import { FormChipField } from '../../forms/FormChipField';
+import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormSignedNumberField } from '../../forms/FormSignedNumberField';
 import { FormSwitchRow } from '../../forms/FormSwitchRow';
@@ -73,7 +73,7 @@ export function StepForm({ stepKey }: { stepKey: string }): ReactNode {
           hint="What the engineer checks or records."
           multiline
         />
-        <FormChipField
+        <FormChoiceField
           control={control}
           name="answerKind"
           label="Answer"

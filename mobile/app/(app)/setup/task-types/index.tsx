@@ -10,14 +10,14 @@ import { Text } from '@/components/ui/Text';
 import { WrapRow } from '@/components/ui/WrapRow';
 import {
   selectActiveTaskTypes,
-  selectAssetTemplateChoices,
+  selectActiveAssetTemplates,
   selectSteps,
 } from '@/database/queries/setup';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 
 function TaskTypeSummary({ taskType }: { taskType: TaskType }): ReactNode {
   const steps = useLiveQuery(selectSteps, taskType.id, taskType.version);
-  const assetTemplates = useLiveQuery(selectAssetTemplateChoices, taskType.id);
+  const assetTemplates = useLiveQuery(selectActiveAssetTemplates, taskType.id);
   return (
     <>
       <Text variant="title">{taskType.name}</Text>
