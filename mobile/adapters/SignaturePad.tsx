@@ -33,8 +33,6 @@ export function SignaturePad({ onStrokeStart, onStrokeEnd }: SignaturePadProps):
         penColor={colors.text}
         minWidth={1}
         maxWidth={1.5}
-        // The library omits each stroke's last segment, so shorter segments lose less of it.
-        minDistance={2}
         webStyle={WEB_STYLE}
         nestedScrollEnabled
         onBegin={onStrokeStart}

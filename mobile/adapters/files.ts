@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import type { Directory } from 'expo-file-system';
 import { ApiError } from '@/services/api/apiError';
+import type { ApiErrorKind } from '@/services/api/apiError';
 import type { DownloadSource } from './types/serviceAdapters';
 
 export function deleteIfPresent(entry: File | Directory): void {
@@ -15,6 +16,14 @@ export function moveFile(source: File, destination: File): void {
   source.move(destination);
 }
 
+/** The library reports an HTTP error status only in its error message. */
+function classifyDownloadError(message: string): ApiErrorKind {
+  const status = /response has status:? (\d+)/.exec(message)?.[1];
+  if (status === undefined) return 'unreachable';
+  if (status === '401') return 'unauthenticated';
+  return Number(status) >= 500 ? 'server_error' : 'rejected';
+}
+
 /** Downloads to a temporary file first, because Android leaves a partial file on failure. */
 export async function downloadFile(
   { url, headers }: DownloadSource,
@@ -25,12 +34,8 @@ export async function downloadFile(
     await File.downloadFileAsync(url, temporaryFile, { headers });
   } catch (error) {
     deleteIfPresent(temporaryFile);
-    // The library reports an HTTP error status only in its message.
     const cause = String(error);
-    throw new ApiError(
-      cause.includes('response has status') ? 'server_error' : 'unreachable',
-      `Download failed: url=${url}, cause=${cause}`,
-    );
+    throw new ApiError(classifyDownloadError(cause), `Download failed: url=${url}, cause=${cause}`);
   }
   moveFile(temporaryFile, destination);
 }
