@@ -6,6 +6,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerAuditRoutes } from './audit/routes';
 import { addAuthenticationHook } from './auth/permissions';
 import { registerSessionRoutes, registerSignInRoute } from './auth/routes';
+import { registerCertificateRoutes } from './certificates/routes';
 import type { App, Dependencies } from './dependencies';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { createLoggerOptions } from './http/logging';
@@ -13,6 +14,7 @@ import type { LogOptions } from './http/logging';
 import { registerJobRoutes } from './jobs/routes';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerPhotoRoutes } from './photos/routes';
+import { registerPortal } from './portal/routes';
 import { registerSetupRoutes } from './setup/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -24,6 +26,7 @@ function registerPublicRoutes(app: App, dependencies: Dependencies): void {
 async function registerAuthenticatedRoutes(app: App, dependencies: Dependencies): Promise<void> {
   addAuthenticationHook(app, dependencies);
   registerAuditRoutes(app, dependencies);
+  registerCertificateRoutes(app, dependencies);
   registerJobRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);
   await registerPhotoRoutes(app, dependencies);
@@ -50,6 +53,9 @@ export async function buildApp(dependencies: Dependencies, logOptions: LogOption
   });
 
   registerPublicRoutes(app, dependencies);
+  await app.register(async (scope: App) => registerPortal(scope, dependencies), {
+    prefix: '/portal',
+  });
   await app.register((scope: App) => registerAuthenticatedRoutes(scope, dependencies));
   return app;
 }

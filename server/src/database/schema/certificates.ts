@@ -1,4 +1,5 @@
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { Verdict } from '../../certificates/outcome';
 import { instant, recordColumns } from './columns';
 import { jobs } from './jobs';
 
@@ -30,6 +31,12 @@ export const certificates = pgTable(
     year: integer().notNull(),
     sequence: integer().notNull(),
     number: text().notNull(),
+    // As printed in the PDF, so that later changes to Setup or to actions do not alter the portal.
+    title: text().notNull(),
+    siteName: text().notNull(),
+    inspectedAt: instant().notNull(),
+    verdict: text().$type<Verdict>().notNull(),
+    outcomeSummary: text().notNull(),
     pdfPath: text().notNull(),
     publishedAt: instant().notNull(),
   },

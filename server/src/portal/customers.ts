@@ -1,0 +1,91 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { PortalLink } from '@fieldvouch/domain';
+import { and, eq } from 'drizzle-orm';
+import { appendAuditEvents, createServerEvent } from '../audit/auditEvents';
+import type { Session } from '../auth/sessions';
+import { runChangeTransaction } from '../database/changeTransaction';
+import type { Change } from '../database/changeTransaction';
+import { customers } from '../database/schema';
+import type { Dependencies } from '../dependencies';
+
+function createPortalToken(): string {
+  // Messaging apps can drop a trailing "-" or "_" from a link, so base64url is unsuitable.
+  return randomBytes(24).toString('hex');
+}
+
+/** Ignores the differences in typing: letter case, spacing and the form of an apostrophe. */
+function getNameKey(customerName: string): string {
+  return customerName.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' ').toLowerCase();
+}
+
+export function getPortalUrl(publicUrl: string, portalToken: string): string {
+  return `${publicUrl}/portal/${portalToken}`;
+}
+
+/** Returns the id of the customer called `name`, creating it with a portal link if it is new. */
+export async function upsertCustomer(
+  { transaction, orgId }: Change,
+  name: string,
+): Promise<string> {
+  const [customer] = await transaction
+    .insert(customers)
+    .values({
+      id: randomUUID(),
+      orgId,
+      name,
+      nameKey: getNameKey(name),
+      portalToken: createPortalToken(),
+    })
+    .onConflictDoUpdate({ target: [customers.orgId, customers.nameKey], set: { name } })
+    .returning({ id: customers.id });
+  if (!customer) throw new Error(`Customer upsert returned no row: orgId=${orgId}`);
+  return customer.id;
+}
+
+export async function getPortalLink(
+  { database, publicUrl }: Dependencies,
+  customerId: string,
+): Promise<PortalLink> {
+  const [customer] = await database.select().from(customers).where(eq(customers.id, customerId));
+  if (!customer) throw new Error(`Customer not found: customerId=${customerId}`);
+  return { customerName: customer.name, url: getPortalUrl(publicUrl, customer.portalToken) };
+}
+
+/** Returns null until a certificate has been published for `customerName`. */
+export async function findPortalUrl(
+  { database, publicUrl }: Dependencies,
+  orgId: string,
+  customerName: string,
+): Promise<string | null> {
+  const [customer] = await database
+    .select()
+    .from(customers)
+    .where(and(eq(customers.orgId, orgId), eq(customers.nameKey, getNameKey(customerName))));
+  return customer ? getPortalUrl(publicUrl, customer.portalToken) : null;
+}
+
+/** Revokes the customer's link and returns the new one. The audit event holds neither token. */
+export async function replacePortalLink(
+  dependencies: Dependencies,
+  { orgId, user }: Session,
+  customerId: string,
+): Promise<PortalLink> {
+  const { database, clock } = dependencies;
+  await runChangeTransaction(database, orgId, async (change) => {
+    await change.transaction
+      .update(customers)
+      .set({ portalToken: createPortalToken() })
+      .where(and(eq(customers.orgId, orgId), eq(customers.id, customerId)));
+    await appendAuditEvents(change, [
+      createServerEvent('updated', {
+        entity: 'customers',
+        entityId: customerId,
+        jobId: null,
+        userId: user.id,
+        at: clock.now().toISOString(),
+        detail: { row: { isPortalLinkReplaced: true } },
+      }),
+    ]);
+  });
+  return getPortalLink(dependencies, customerId);
+}
