@@ -5,8 +5,9 @@ import { selectRiskLevelChoices } from '@/database/queries/setup';
 import { useCommand } from '@/hooks/useCommand';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { useLocationUpdates } from '@/hooks/useLocationUpdates';
+import { useRecentCoordinates } from '@/hooks/useRecentCoordinates';
 import { useNow } from '@/hooks/useNow';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useAdapters } from '@/hooks/useRuntime';
 import { useServiceContext } from '@/hooks/useSession';
 import { useSubmitCommand } from '@/hooks/useSubmitCommand';
@@ -45,7 +46,7 @@ export function ActionPrompt({ target, subject }: Props): ReactNode {
   const context = useServiceContext();
   const now = useNow();
   const hasRiskLevels = useLiveQuery(selectRiskLevelChoices).length > 0;
-  const [actionId] = useState(() => adapters.createId());
+  const actionId = useRecordId(undefined);
   const [defaultValues] = useState(() => getDefaultPromptValues(context, subject));
   const { jobId, stepId, assetId } = target;
   const { form, isRestored, saveOnce } = useDraftForm({
@@ -60,7 +61,7 @@ export function ActionPrompt({ target, subject }: Props): ReactNode {
   });
   const { field: decision } = useController({ control: form.control, name: 'decision' });
   const isNewAction = decision.value === 'action';
-  useLocationUpdates();
+  useRecentCoordinates();
 
   async function saveNote(noActionNote: string): Promise<void> {
     const { description, photos } = form.getValues();

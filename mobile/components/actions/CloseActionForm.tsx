@@ -2,7 +2,7 @@ import type { RemedialAction } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useLocationUpdates } from '@/hooks/useLocationUpdates';
+import { useRecentCoordinates } from '@/hooks/useRecentCoordinates';
 import { usePermission } from '@/hooks/usePermission';
 import { useServiceContext } from '@/hooks/useSession';
 import { useSubmitCommand } from '@/hooks/useSubmitCommand';
@@ -31,7 +31,7 @@ export function CloseActionForm({ action }: { action: RemedialAction }): ReactNo
   const submitCommand = useSubmitCommand(form, (values) =>
     saveOnce(() => closeAction(context, action.id, values)),
   );
-  useLocationUpdates();
+  useRecentCoordinates();
 
   return (
     <ScrollScreen

@@ -1,10 +1,10 @@
 import type { Job } from '@fieldvouch/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { selectActiveAssetTemplates } from '@/database/queries/setup';
+import { selectAssetTemplateChoices } from '@/database/queries/setup';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useServiceContext } from '@/hooks/useSession';
 import { addAsset } from '@/services/assets/addAsset';
 import { assetFormSchema } from '@/services/setup/formSchemas';
@@ -21,8 +21,8 @@ interface Props {
 
 export function AddAssetForm({ job, templateId }: Props): ReactNode {
   const context = useServiceContext();
-  const [assetId] = useState(() => context.adapters.createId());
-  const templates = useLiveQuery(selectActiveAssetTemplates, job.taskTypeId);
+  const assetId = useRecordId(undefined);
+  const templates = useLiveQuery(selectAssetTemplateChoices, job.taskTypeId);
   const template = templates.find(({ id }) => id === templateId);
   const form = useForm({
     resolver: zodResolver(assetFormSchema),

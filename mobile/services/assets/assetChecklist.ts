@@ -1,7 +1,7 @@
 import type { AssetTemplate, Job, Photo, RemedialAction } from '@fieldvouch/domain';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findJobDetails } from '@/database/queries/jobs';
-import { selectActiveAssetTemplates } from '@/database/queries/setup';
+import { selectAssetTemplateChoices } from '@/database/queries/setup';
 import { findUndecidedAssetChecks } from '../actions/actionDecisions';
 import { getJobAccess } from '../jobs/jobAccess';
 import { isSameName } from '../setup/names';
@@ -39,7 +39,7 @@ export function findAssetChecklist(database: SqliteDatabase, jobId: string): Ass
     actions: details.actions.filter((action) => action.assetId === asset.id),
     isUndecided: undecidedAssetIds.includes(asset.id),
   }));
-  const unrecordedTemplates = selectActiveAssetTemplates(database, job.taskTypeId).filter(
+  const unrecordedTemplates = selectAssetTemplateChoices(database, job.taskTypeId).filter(
     (template) =>
       !items.some(
         ({ asset }) => asset.templateId === template.id || isSameName(asset.name, template.name),

@@ -12,7 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CameraNeededBanner } from '@/components/photos/CameraNeededBanner';
 import { Button } from '@/components/ui/Button';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { useLocationUpdates } from '@/hooks/useLocationUpdates';
+import { useRecentCoordinates } from '@/hooks/useRecentCoordinates';
 import { usePermission } from '@/hooks/usePermission';
 import { findAssetChecklist } from '@/services/assets/assetChecklist';
 import { matchesAssetSearch } from '@/services/assets/jobAssets';
@@ -23,7 +23,7 @@ export default function AssetCheckScreen(): ReactNode {
   const checklist = useLiveQuery(findAssetChecklist, jobId);
   const [initialAssetIds] = useState(() => new Set(checklist?.items.map(({ asset }) => asset.id)));
   const isCameraDenied = usePermission('camera').status === 'denied';
-  useLocationUpdates();
+  useRecentCoordinates();
   if (!checklist) return <JobUnavailableScreen />;
 
   const { job, items, isEditable, unrecordedTemplates } = checklist;
