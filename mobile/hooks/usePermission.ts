@@ -9,7 +9,7 @@ export interface Permission {
 }
 
 /** Every caller for one `adapterName` shares the same status. */
-export function usePermission(adapterName: 'camera' | 'location'): Permission {
+export function usePermission(adapterName: 'camera' | 'location' | 'notifications'): Permission {
   const adapter = useAdapters()[adapterName];
   const queryClient = useQueryClient();
   const queryKey = ['permission', adapterName];

@@ -2,6 +2,9 @@ import type { SignInRequest } from '@fieldvouch/domain';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Environment, ServiceContext } from '@/services/context';
+import { clearOtherUsersNotifications } from '@/services/notifications/installation';
+import { startNotificationEngine } from '@/services/notifications/notificationEngine';
+import type { NotificationEngine } from '@/services/notifications/notificationEngine';
 import { createSerialRunner } from '@/services/serialRunner';
 import {
   createSession,
@@ -18,6 +21,7 @@ export interface Session {
   context: ServiceContext;
   syncEngine: SyncEngine;
   syncStore: SyncStore;
+  notificationEngine: NotificationEngine;
 }
 
 export interface SessionState {
@@ -32,11 +36,19 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
+/** A failure of the notification system must not prevent a sign-in or a sign-out. */
+function logClearFailure(error: unknown): void {
+  console.warn('Clearing notifications failed', error);
+}
+
 export function createSessionStore(environment: Environment): SessionStore {
   return createStore<SessionState>((setState, getState) => {
     function expireSession(context: ServiceContext): void {
+      const { session } = getState();
       // A late 401 for an earlier session must not end the current one.
-      if (getState().session?.context !== context) return;
+      if (session?.context !== context) return;
+      // The pending reminders stay: the user did not choose to leave, and the jobs are still due.
+      void session.notificationEngine.stopUpdates();
       setState({ status: 'expired', session: null });
       void deleteStoredSession(environment);
     }
@@ -46,7 +58,12 @@ export function createSessionStore(environment: Environment): SessionStore {
       context.signals.sessionExpired.subscribe(() => expireSession(context));
       setState({
         status: 'signed_in',
-        session: { context, syncEngine, syncStore: createSyncStore(syncEngine) },
+        session: {
+          context,
+          syncEngine,
+          syncStore: createSyncStore(syncEngine),
+          notificationEngine: startNotificationEngine(context, syncEngine),
+        },
       });
     }
 
@@ -68,11 +85,17 @@ export function createSessionStore(environment: Environment): SessionStore {
       session: null,
       restoreSession,
       async signIn(credentials) {
-        activateSession(await createSession(environment, credentials));
+        const context = await createSession(environment, credentials);
+        await clearOtherUsersNotifications(context).catch(logClearFailure);
+        activateSession(context);
       },
       async signOut() {
         const { session } = getState();
-        if (session) await endSession(session.context);
+        if (session) {
+          await endSession(session.context);
+          await session.notificationEngine.stopUpdates();
+          await environment.adapters.notifications.clearNotifications().catch(logClearFailure);
+        }
         setState({ status: 'signed_out', session: null });
       },
     };

@@ -4,6 +4,7 @@ import { openDatabase } from './database';
 import { DateTimeInput } from './DateTimeInput';
 import { createLocationStandIn } from './location';
 import { network } from './network';
+import { createNotificationsStandIn } from './notifications';
 import { createPermissionStandIn, grantAllPermissions } from './permissions';
 import { photoFiles } from './photoFiles';
 import { sharing } from './sharing';
@@ -16,6 +17,7 @@ export function createBrowserAdapters(): DeviceAdapters {
     http: getAdapter('xhr'),
     location: createLocationStandIn(),
     network,
+    notifications: createNotificationsStandIn(),
     photoFiles,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import type { NotificationsAdapter } from './notifications';
 import type { PermissionAdapter } from './permissions';
 
 /** A database or a transaction, created with drizzle's `casing: 'snake_case'`. */
@@ -70,6 +71,7 @@ export interface ServiceAdapters {
   http: AxiosAdapter;
   location: LocationAdapter;
   network: NetworkAdapter;
+  notifications: NotificationsAdapter;
   photoFiles: PhotoFilesAdapter;
   secureStore: SecureStoreAdapter;
   sharing: SharingAdapter;

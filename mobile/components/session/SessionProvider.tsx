@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useAutomaticSync } from '@/hooks/useAutomaticSync';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useNotifications } from '@/hooks/useNotifications';
 import { SessionContext } from '@/hooks/useSession';
 import type { Session } from '@/stores/sessionStore';
 
@@ -22,6 +23,7 @@ export function SessionProvider({
   const [queryClient] = useState(createQueryClient);
 
   useAutomaticSync(session);
+  useNotifications(session);
   useForegroundEffect(() => focusManager.onFocus());
   useEffect(
     () =>

@@ -4,6 +4,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 import { createSession } from '@/services/session/session';
 import { createSyncEngine } from '@/services/sync/syncEngine';
+import { createFakeNotifications } from './fakeNotifications';
 import { createHttpAdapter } from './httpAdapter';
 
 export const TEST_API_URL = 'http://localhost';
@@ -75,6 +76,11 @@ export function createTestPhone(server, clock = server.clock) {
     network: {
       subscribe: (listener) => network.subscribe(listener),
       refreshState: () => undefined,
+    },
+    notifications: {
+      ...createFakePermission(),
+      status: 'granted',
+      ...createFakeNotifications(clock),
     },
     photoFiles: createFakePhotoFiles(files, network),
     secureStore: {

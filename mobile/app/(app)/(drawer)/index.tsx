@@ -5,6 +5,7 @@ import { MyJobCard } from '@/components/jobs/MyJobCard';
 import { MyJobsEmptyState } from '@/components/jobs/MyJobsEmptyState';
 import { useCardListProps } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
@@ -44,6 +45,7 @@ export default function MyJobsScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <>
+            <ReminderBanner />
             <SearchField
               label="Search by site or task type"
               value={searchText}
