@@ -8,6 +8,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { playHaptic } from './haptics';
 import { location } from './location';
 import { createNetworkAdapter } from './network';
+import { createNotificationsAdapter } from './notifications';
 import { photoFiles } from './photoFiles';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -20,6 +21,7 @@ export function createNativeAdapters(apiUrl: string): DeviceAdapters {
     http: getAdapter('xhr'),
     location,
     network: createNetworkAdapter(apiUrl),
+    notifications: createNotificationsAdapter(),
     photoFiles,
     secureStore,
     sharing,

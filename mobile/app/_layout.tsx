@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
@@ -13,8 +14,10 @@ export default function RootLayout(): ReactNode {
   const status = useSessionState((state) => state.status);
   const restoreSession = useSessionState((state) => state.restoreSession);
   useEffect(() => void restoreSession(), [restoreSession]);
+  useEffect(() => {
+    if (status !== 'restoring') SplashScreen.hide();
+  }, [status]);
 
-  // The splash screen stays up until a navigator renders.
   if (status === 'restoring') return null;
   if (status === 'unreadable') return <FailureScreen retry={restoreSession} />;
 

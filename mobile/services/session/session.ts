@@ -55,10 +55,8 @@ export async function loadStoredSession(environment: Environment): Promise<Servi
   return createServiceContext(environment, session, database);
 }
 
-/** Signs out without waiting for the network. A token that was not revoked expires unused. */
+/** Signs out without waiting for the network. */
 export async function endSession(context: ServiceContext): Promise<void> {
   await deleteStoredSession(context);
-  context.apiClient
-    .sendRequest({ method: 'POST', url: '/auth/signout', data: {} }, z.unknown())
-    .catch(() => undefined);
+  context.apiClient.revokeSession();
 }

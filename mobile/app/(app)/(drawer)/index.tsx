@@ -6,6 +6,7 @@ import { MyJobsEmptyState } from '@/components/jobs/MyJobsEmptyState';
 import { useCardListProps } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
+import { ClockWarning } from '@/components/sync/ClockWarning';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
@@ -45,6 +46,7 @@ export default function MyJobsScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <>
+            <ClockWarning />
             <ReminderBanner />
             <SearchField
               label="Search by site or task type"
