@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/theme';
+import { toggleSign } from '@/services/setup/typedNumbers';
 import type { FieldProps } from '../ui/Field';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
@@ -13,11 +14,6 @@ interface Props<Values extends FieldValues, Output>
   extends FormBinding<Values, Output>, FieldProps {
   /** A field whose error an edit of this one can resolve, such as the other limit of a range. */
   pairedName: FieldPath<Values>;
-}
-
-function toggleSign(text: string): string {
-  const magnitude = text.trim().replace(/^[-+−–—]/, '');
-  return /^[-−–—]/.test(text.trim()) ? magnitude : `-${magnitude}`;
 }
 
 /** Has a sign button, because the decimal keypad of a phone has no minus key. */

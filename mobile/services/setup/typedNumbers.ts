@@ -1,6 +1,15 @@
 import { parseReading } from '@fieldvouch/domain';
 import { z } from 'zod';
 
+const MINUS_PATTERN = /^\s*[-−–—]/;
+const OPTIONAL_PLUS_PATTERN = /^\s*\+?/;
+
+export function toggleSign(text: string): string {
+  return MINUS_PATTERN.test(text)
+    ? text.replace(MINUS_PATTERN, '')
+    : text.replace(OPTIONAL_PLUS_PATTERN, '-');
+}
+
 /** Parses a number as a user types it. Empty text outputs null. */
 export const typedNumberSchema = z.string().transform((text, context) => {
   const reading = parseReading(text);
