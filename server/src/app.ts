@@ -38,6 +38,9 @@ async function registerAuthenticatedRoutes(app: App, dependencies: Dependencies)
 export async function buildApp(dependencies: Dependencies, logOptions: LogOptions): Promise<App> {
   const app = fastify({
     logger: createLoggerOptions(logOptions),
+    // The default, 'error', would let one malformed push item reject its whole request.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
