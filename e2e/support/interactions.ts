@@ -15,6 +15,12 @@ export function enterText(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
+export function chooseOption(page, label, optionLabel) {
+  return page
+    .getByRole('combobox', { name: label, exact: true })
+    .selectOption({ label: optionLabel });
+}
+
 export async function openMenuItem(page, name) {
   await pressButton(page, 'Open menu');
   await pressControl(page, 'menuitem', name);
