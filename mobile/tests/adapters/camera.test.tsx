@@ -8,8 +8,8 @@ jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: 'CameraView',
 }));
-jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-file-system', () => jest.requireActual('./support/fakeFileSystem'));
 
 describe('camera permission', () => {
   it('is read from expo-camera', async () => {

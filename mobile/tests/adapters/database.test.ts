@@ -5,7 +5,9 @@ import { migrateDatabase } from '@/database/migrate';
 import { outbox } from '@/database/schema';
 import { openStatements } from './support/fakeSqliteModule';
 
-jest.mock('expo', () => ({ requireNativeModule: () => require('./support/fakeSqliteModule') }));
+jest.mock('expo', () => ({
+  requireNativeModule: () => jest.requireActual('./support/fakeSqliteModule'),
+}));
 jest.mock('expo/devtools', () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener: jest.fn() }),
 }));

@@ -22,6 +22,7 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 // These cannot load without their native modules. Their adapters have their own test files.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 

@@ -10,8 +10,8 @@ import {
   writeFile,
 } from './support/fakeFileSystem';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-file-system', () => jest.requireActual('./support/fakeFileSystem'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

@@ -3,8 +3,8 @@ import { Share } from 'react-native';
 import { sharing } from '@/adapters/sharing';
 import { fileContents, mockDownload, resetFileSystem } from './support/fakeFileSystem';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-file-system', () => jest.requireActual('./support/fakeFileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const CSV_FILE = { name: 'report.csv', mimeType: 'text/csv' };
