@@ -1,6 +1,6 @@
 import { signatureRowSchema } from '@fieldvouch/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -11,6 +11,7 @@ import { useServiceContext } from '@/hooks/useSession';
 import { useSubmitCommand } from '@/hooks/useSubmitCommand';
 import type { JobReview } from '@/services/review/jobReview';
 import { approveJob } from '@/services/review/reviewDecisions';
+import { closeScreen } from '../layout/navigation';
 import { ScrollScreen } from '../layout/Screen';
 import { SignatureField } from '../signatures/SignatureField';
 import { ErrorBanner } from '../ui/Banner';
@@ -25,6 +26,7 @@ const approvalFormSchema = z.object({
 
 export function ApprovalForm({ review }: { review: JobReview }): ReactNode {
   const context = useServiceContext();
+  const navigation = useNavigation();
   const signerName = useAccount().user.displayName;
   const [isDrawing, setIsDrawing] = useState(false);
   const form = useForm({
@@ -36,7 +38,8 @@ export function ApprovalForm({ review }: { review: JobReview }): ReactNode {
   const approveCommand = useSubmitCommand(form, async ({ svgPath }) => {
     await approveJob(context, review.job, { signerName, svgPath });
     allowExit();
-    router.dismissTo(`/review/${review.job.id}`);
+    // The user can leave the screen while the location request is pending.
+    if (navigation.isFocused()) closeScreen();
   });
 
   return (

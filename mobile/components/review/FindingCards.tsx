@@ -53,6 +53,7 @@ export function AssetFindingCard({ finding }: { finding: AssetFinding }): ReactN
   return (
     <Card>
       <Text variant="strong">{asset.name}</Text>
+      {asset.tag !== '' && <IconText icon="pricetag-outline">{asset.tag}</IconText>}
       <AssetResultPill result={check.result} />
       <FollowUpText hasAction={hasAction} noActionNote={check.noActionNote} />
     </Card>

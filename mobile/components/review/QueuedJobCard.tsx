@@ -5,6 +5,7 @@ import { formatRelativeDateTime } from '@/services/dateFormats';
 import { describePhotoProgress } from '@/services/review/findings';
 import { findJobReview } from '@/services/review/jobReview';
 import type { QueuedJob } from '@/services/review/reviewQueue';
+import { JobStatusPill } from '../jobs/JobStatusPill';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
 import { Text } from '../ui/Text';
@@ -13,19 +14,20 @@ import { ReviewFlags } from './ReviewFlags';
 export function QueuedJobCard({ queuedJob, now }: { queuedJob: QueuedJob; now: Date }): ReactNode {
   const { job, siteName, taskTypeName, submitterName } = queuedJob;
   const review = useLiveQuery(findJobReview, job.id);
-  if (!review) return null;
-  const photoProgress = describePhotoProgress(review.photos);
+  const photoProgress = review && describePhotoProgress(review.photos);
 
   return (
     <Card onPress={() => router.navigate(`/review/${job.id}`)}>
       <Text variant="title">{siteName}</Text>
       <Text>{taskTypeName}</Text>
-      <ReviewFlags review={review} />
+      {review ? <ReviewFlags review={review} /> : <JobStatusPill status={job.status} />}
       <IconText icon="person-outline">
         {submitterName}, {formatRelativeDateTime(job.submittedAt ?? job.updatedAt, now)}
       </IconText>
       {photoProgress !== null && <IconText icon="images-outline">{photoProgress}</IconText>}
-      {review.certificate && <IconText icon="ribbon-outline">{review.certificate.number}</IconText>}
+      {review?.certificate && (
+        <IconText icon="ribbon-outline">{review.certificate.number}</IconText>
+      )}
     </Card>
   );
 }

@@ -1,20 +1,15 @@
 import { textSchema } from '@fieldvouch/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getAssigneeName } from '@/database/queries/setup';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServiceContext } from '@/hooks/useSession';
-import { useSubmitCommand } from '@/hooks/useSubmitCommand';
 import type { JobReview } from '@/services/review/jobReview';
 import { returnJob } from '@/services/review/reviewDecisions';
+import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
-import { ScrollScreen } from '../layout/Screen';
-import { ErrorBanner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
@@ -27,26 +22,13 @@ export function ReturnForm({ review: { job, site, taskType } }: { review: JobRev
     resolver: zodResolver(returnFormSchema),
     defaultValues: { returnReason: '' },
   });
-  const { allowExit } = useDiscardGuard(form.formState.isDirty);
-  const returnCommand = useSubmitCommand(form, ({ returnReason }) => {
-    returnJob(context, job, returnReason);
-    allowExit();
-    router.dismissTo(`/review/${job.id}`);
-  });
 
   return (
-    <ScrollScreen
+    <FormScreen
       title="Return job"
-      footer={
-        <>
-          <ErrorBanner message={returnCommand.errorMessage} />
-          <Button
-            label="Return job"
-            isPending={returnCommand.isPending}
-            onPress={returnCommand.run}
-          />
-        </>
-      }
+      form={form}
+      submitLabel="Return job"
+      onSubmit={({ returnReason }) => returnJob(context, job, returnReason)}
     >
       <Card title={site.name}>
         <Text>{taskType.name}</Text>
@@ -61,6 +43,6 @@ export function ReturnForm({ review: { job, site, taskType } }: { review: JobRev
           autoFocus
         />
       </Card>
-    </ScrollScreen>
+    </FormScreen>
   );
 }

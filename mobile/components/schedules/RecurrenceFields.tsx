@@ -87,7 +87,7 @@ export function RecurrenceFields({ control, now }: Props): ReactNode {
         />
       )}
       {(rule !== 'every_n' || recurrence.n !== null) && (
-        <IconText icon="repeat-outline">{describeRecurrence(recurrence)}</IconText>
+        <IconText icon="calendar-outline">{describeRecurrence(recurrence)}</IconText>
       )}
     </>
   );

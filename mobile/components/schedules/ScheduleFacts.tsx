@@ -17,7 +17,7 @@ export function ScheduleFacts({ summary }: { summary: ScheduleSummary }): ReactN
         rowId={schedule.id}
         pendingMessage={hasOpenJobs ? 'Its jobs change after sync.' : 'Its jobs appear after sync.'}
       />
-      <IconText icon="repeat-outline">{describeRecurrence(schedule)}</IconText>
+      <IconText icon="calendar-outline">{describeRecurrence(schedule)}</IconText>
       <IconText icon={schedule.assigneeTeamId === null ? 'person-outline' : 'people-outline'}>
         {assigneeName}
       </IconText>

@@ -13,11 +13,11 @@ import { selectAssigneeOptions } from '@/services/schedules/assignees';
 import { saveSchedule } from '@/services/schedules/scheduleChanges';
 import { createScheduleFormSchema } from '@/services/schedules/scheduleForm';
 import type { ScheduleFormValues } from '@/services/schedules/scheduleForm';
+import { FormCard } from '../forms/FormCard';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { ScrollScreen } from '../layout/Screen';
 import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { RecurrenceFields } from './RecurrenceFields';
 
 interface Props {
@@ -56,13 +56,17 @@ export function ScheduleFormScreen({
       footer={
         <>
           <ErrorBanner
-            message={hasInvalidFields ? 'Check the fields marked above.' : saveCommand.errorMessage}
+            message={
+              hasInvalidFields
+                ? 'Not saved yet. Check the marked fields.'
+                : saveCommand.errorMessage
+            }
           />
           <Button label="Save" isPending={saveCommand.isPending} onPress={saveCommand.run} />
         </>
       }
     >
-      <Card>
+      <FormCard>
         {renderSubject(control)}
         <FormChoiceField
           control={control}
@@ -70,10 +74,10 @@ export function ScheduleFormScreen({
           label="Assign to"
           options={assigneeOptions}
         />
-      </Card>
-      <Card>
+      </FormCard>
+      <FormCard>
         <RecurrenceFields control={control} now={now} />
-      </Card>
+      </FormCard>
     </ScrollScreen>
   );
 }

@@ -55,6 +55,8 @@ function describeChange(database: SqliteDatabase, event: AuditEvent): ChangeDesc
       return describeActionChange(database, change);
     case 'users':
       return describeUserChange(database, event, change);
+    case 'customers':
+      return { summary: "Replaced a customer's portal link" };
     default:
       return describeSetupChange(event.entity, change);
   }

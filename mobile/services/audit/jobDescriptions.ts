@@ -51,7 +51,7 @@ export function describeJobChange(
     case 'published':
       return {
         summary: 'Published the certificate',
-        details: [describeValue('Number', values.number)],
+        details: [describeValue('Number', values.certificateNumber)],
       };
     default:
       return {

@@ -17,7 +17,6 @@ const NOUNS_BY_ENTITY: Record<string, string> = {
   risk_levels: 'a risk level',
   task_types: 'a task type',
   assets: 'an asset',
-  portal_links: 'a customer portal link',
 };
 
 export function describeSetupChange(entity: string, change: AuditedChange): ChangeDescription {

@@ -4,7 +4,7 @@ import { formatDate, formatTime } from '../dateFormats';
 
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
-type Recurrence = Pick<Schedule, 'start' | 'rule' | 'n' | 'until'>;
+export type Recurrence = Pick<Schedule, 'start' | 'rule' | 'n' | 'until'>;
 
 function describeDates({ start, rule, n }: Recurrence): string {
   const startDate = parseISO(start);
@@ -24,11 +24,11 @@ function describeDates({ start, rule, n }: Recurrence): string {
   }
 }
 
-/** Returns "Every Monday at 08:00, until 12 Apr 2027". */
+/** Returns "Every Monday at 08:00, from 22 Mar 2027 to 12 Apr 2027". */
 export function describeRecurrence(recurrence: Recurrence): string {
   const { start, rule, until } = recurrence;
-  const description = `${describeDates(recurrence)} at ${formatTime(start)}`;
-  return rule === 'none' || until === null
-    ? description
-    : `${description}, until ${formatDate(until)}`;
+  const pattern = `${describeDates(recurrence)} at ${formatTime(start)}`;
+  if (rule === 'none') return pattern;
+  const end = until === null ? '' : ` to ${formatDate(until)}`;
+  return `${pattern}, from ${formatDate(start)}${end}`;
 }

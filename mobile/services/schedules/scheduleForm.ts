@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { typedNumberSchema } from '../setup/typedNumbers';
 import { assigneeValueSchema, getAssigneeValue } from './assignees';
 import type { AssigneeOption } from './assignees';
+import type { Recurrence } from './describeRecurrence';
 
 const DEFAULT_START_HOUR = 9;
 
@@ -53,10 +54,7 @@ export function parseRecurrence({
   rule,
   intervalText,
   until,
-}: Pick<ScheduleFormValues, 'start' | 'rule' | 'intervalText' | 'until'>): Pick<
-  Schedule,
-  'start' | 'rule' | 'n' | 'until'
-> {
+}: Pick<ScheduleFormValues, 'start' | 'rule' | 'intervalText' | 'until'>): Recurrence {
   return {
     start,
     rule,

@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { CardList } from '@/components/layout/CardList';
 import { ListEmptyState } from '@/components/layout/ListEmptyState';
@@ -7,10 +6,8 @@ import { Screen } from '@/components/layout/Screen';
 import { QueuedJobCard } from '@/components/review/QueuedJobCard';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SearchField } from '@/components/ui/SearchField';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
-import { useSession } from '@/hooks/useSession';
-import { selectReviewQueue } from '@/services/review/reviewQueue';
+import { useReviewQueue } from '@/hooks/useReviewQueue';
 import type { ReviewStatus } from '@/services/review/reviewQueue';
 import { matchesSearch } from '@/services/search';
 
@@ -33,10 +30,7 @@ export default function ReviewQueueScreen(): ReactNode {
   const [status, setStatus] = useState<ReviewStatus>('submitted');
   const [searchText, setSearchText] = useState('');
   const now = useNow();
-  const { syncEngine } = useSession();
-  const queue = useLiveQuery(selectReviewQueue);
-  // Other people fill and empty this queue, so it should not wait for the next periodic sync.
-  useFocusEffect(useCallback(() => void syncEngine.syncRecords(), [syncEngine]));
+  const queue = useReviewQueue();
 
   const statusOptions: { value: ReviewStatus; label: string }[] = [
     { value: 'submitted', label: `To review (${queue.submitted.length})` },

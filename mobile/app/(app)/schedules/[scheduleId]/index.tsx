@@ -1,14 +1,13 @@
 import { isJobOpen } from '@fieldvouch/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SectionList } from 'react-native';
 import { useCardListProps } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { DeleteScheduleButton } from '@/components/schedules/DeleteScheduleButton';
 import { ScheduledJobCard } from '@/components/schedules/ScheduledJobCard';
 import { ScheduleFacts } from '@/components/schedules/ScheduleFacts';
+import { ScheduleFooter } from '@/components/schedules/ScheduleFooter';
 import { ScheduleUnavailableScreen } from '@/components/schedules/ScheduleUnavailableScreen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -23,7 +22,7 @@ export default function ScheduleScreen(): ReactNode {
   const jobs = useLiveQuery(selectScheduleJobs, scheduleId);
   if (!summary) return <ScheduleUnavailableScreen />;
 
-  const isEditable = summary.schedule.archivedAt === null;
+  const { rule, archivedAt } = summary.schedule;
   const groups = [
     { title: 'Jobs to do', data: jobs.filter(isJobOpen) },
     { title: 'Recently done', data: jobs.filter((job) => !isJobOpen(job)).reverse() },
@@ -32,15 +31,7 @@ export default function ScheduleScreen(): ReactNode {
   return (
     <Screen
       title="Schedule details"
-      footer={
-        isEditable && (
-          <Button
-            icon="create-outline"
-            label="Edit schedule"
-            onPress={() => router.navigate(`/schedules/${scheduleId}/edit`)}
-          />
-        )
-      }
+      footer={archivedAt === null && <ScheduleFooter scheduleId={scheduleId} />}
     >
       <SectionList
         {...listProps}
@@ -56,12 +47,12 @@ export default function ScheduleScreen(): ReactNode {
         ListHeaderComponent={
           <Card>
             <ScheduleFacts summary={summary} />
-            {isEditable && <DeleteScheduleButton scheduleId={scheduleId} />}
           </Card>
         }
         ListFooterComponent={
           <Text variant="secondary">
-            Repeating jobs appear 60 days before they are due. Older jobs are in Reports.
+            {rule !== 'none' && 'Each job appears 60 days before it is due. '}
+            Jobs approved over a week ago are in Reports.
           </Text>
         }
       />

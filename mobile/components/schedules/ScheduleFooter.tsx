@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCommand } from '@/hooks/useCommand';
 import { useAdapters } from '@/hooks/useRuntime';
 import { useServiceContext } from '@/hooks/useSession';
@@ -6,8 +8,9 @@ import { deleteSchedule } from '@/services/schedules/scheduleChanges';
 import { closeScreen } from '../layout/navigation';
 import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { WrapRow } from '../ui/WrapRow';
 
-export function DeleteScheduleButton({ scheduleId }: { scheduleId: string }): ReactNode {
+export function ScheduleFooter({ scheduleId }: { scheduleId: string }): ReactNode {
   const context = useServiceContext();
   const adapters = useAdapters();
   const deleteCommand = useCommand(async () => {
@@ -26,12 +29,20 @@ export function DeleteScheduleButton({ scheduleId }: { scheduleId: string }): Re
   return (
     <>
       <ErrorBanner message={deleteCommand.errorMessage} />
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label="Delete schedule"
-        onPress={deleteCommand.run}
-      />
+      <WrapRow style={styles.buttons}>
+        <Button variant="destructive" label="Delete" onPress={deleteCommand.run} />
+        <Button
+          icon="create-outline"
+          label="Edit schedule"
+          onPress={() => router.navigate(`/schedules/${scheduleId}/edit`)}
+          style={styles.editButton}
+        />
+      </WrapRow>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'stretch' },
+  editButton: { flexGrow: 1 },
+});
