@@ -1,0 +1,45 @@
+import { assert, asyncProperty } from 'fast-check';
+import { afterAll, it } from 'vitest';
+import { startTestServer } from '../../server/tests/support/testServer';
+import { runCommand, syncWithoutFaults } from './commands';
+import { historyArbitrary } from './histories';
+import { expectEveryChangeAccountedFor } from './invariants/accounting';
+import { expectPendingChangesShown, expectPhonesEqualServer } from './invariants/convergence';
+import { expectSubmissionsUnchanged } from './invariants/submissions';
+import { SimulatedServer } from './SimulatedServer';
+import { createWorld } from './world';
+
+// A history is a random list of commands (histories.ts) that runs (commands.ts) on the app's real
+// services and the real server, in an organisation of its own (world.ts). On a failure, fast-check
+// prints the seed and the shortest history that still fails.
+
+const runCount = Number(process.env.SIMULATION_RUN_COUNT ?? 10);
+const seed = Number(process.env.SIMULATION_SEED ?? 1);
+/** Leaves time to shrink a failing history. */
+const timeout = 10 * 60_000 + runCount * 10_000;
+
+const server = new SimulatedServer(await startTestServer());
+await server.startApp();
+afterAll(() => server.stopApp());
+
+async function runHistory(history) {
+  const world = await createWorld(server);
+  try {
+    for (const command of history) {
+      await runCommand(world, command);
+      expectPendingChangesShown(world);
+      await expectSubmissionsUnchanged(world);
+    }
+    await syncWithoutFaults(world);
+
+    await expectEveryChangeAccountedFor(world);
+    await expectSubmissionsUnchanged(world);
+    await expectPhonesEqualServer(world);
+  } finally {
+    for (const phone of world.phones) phone.closeDatabases();
+  }
+}
+
+it(`loses and corrupts nothing in ${runCount} histories with seed ${seed}`, { timeout }, () =>
+  assert(asyncProperty(historyArbitrary, runHistory), { numRuns: runCount, seed, unbiased: true }),
+);
