@@ -10,13 +10,7 @@ import { registerInstallation } from './installation';
 import { showNewPushMessages } from './pushMessages';
 
 /** The tables that decide reminders. Saving an answer, a check or a photo starts no work here. */
-const REMINDER_TABLES: PushTable[] = [
-  'jobs',
-  'remedial_actions',
-  'schedules',
-  'sites',
-  'task_types',
-];
+const REMINDER_TABLES: PushTable[] = ['jobs', 'remedial_actions', 'sites', 'task_types'];
 
 export interface ReminderStatus {
   /** Soonest first. Empty after a failure. */

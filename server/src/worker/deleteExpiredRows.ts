@@ -1,5 +1,6 @@
 import { getScopeCutoffs } from '@fieldvouch/domain';
 import { lt } from 'drizzle-orm';
+import { deleteExpiredSessions } from '../auth/sessions';
 import { pendingSends, pushMessages } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 
@@ -8,4 +9,5 @@ export async function deleteExpiredRows({ database, clock }: Dependencies): Prom
   const messageCutoff = getScopeCutoffs(now).pushMessageCreatedAt;
   await database.delete(pushMessages).where(lt(pushMessages.createdAt, messageCutoff));
   await database.delete(pendingSends).where(lt(pendingSends.createdAt, messageCutoff));
+  await deleteExpiredSessions(database, now);
 }

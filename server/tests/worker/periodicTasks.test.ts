@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createCompletionItems,
   createDeleteItem,
@@ -7,10 +8,11 @@ import {
   scheduleTestJob,
   TEST_NOW,
 } from '@fieldvouch/fakes';
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { sessions } from '../../src/database/schema';
 import { retryFailedSends } from '../../src/notifications/attemptSends';
 import { announceOverdueJobs } from '../../src/worker/announceOverdueJobs';
+import { deleteExpiredRows } from '../../src/worker/deleteExpiredRows';
 import { extendSchedules } from '../../src/worker/extendSchedules';
 import { startWorker } from '../../src/worker/worker';
 import { startTestServer } from '../support/testServer';
@@ -205,6 +207,20 @@ describe('schedule extension', () => {
     await extendSchedules(dependencies);
 
     expect(await pullDueTimes()).toHaveLength(120);
+  });
+});
+
+describe('expired rows', () => {
+  it('deletes the sessions unused for 90 days and keeps the others', async () => {
+    clock.setTime('2027-05-01T09:00:00.000Z');
+    await organisation.engineer.pullPage();
+    clock.setTime('2027-06-09T09:00:00.000Z');
+
+    await deleteExpiredRows(dependencies);
+
+    expect(await server.database.select().from(sessions)).toMatchObject([
+      { userId: organisation.engineer.userId },
+    ]);
   });
 });
 
