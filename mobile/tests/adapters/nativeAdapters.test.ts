@@ -23,6 +23,8 @@ jest.mock('expo-secure-store', () => ({
 }));
 // These cannot load without their native modules. Their adapters have their own test files.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
