@@ -1,6 +1,7 @@
 import type { RemedialAction } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import { findAction, getActionReferences } from '@/services/actions/actionQueries';
@@ -12,8 +13,14 @@ import { WrapRow } from '../ui/WrapRow';
 import { ActionDueText } from './ActionDueText';
 import { ActionStatusPill } from './ActionStatusPill';
 
+interface Props {
+  action: RemedialAction;
+  /** For a list that spans several sites. */
+  isSiteShown?: boolean;
+}
+
 /** Opens the action when the phone stores it. One that was fetched online is shown in full. */
-export function ActionCard({ action }: { action: RemedialAction }): ReactNode {
+export function ActionCard({ action, isSiteShown = false }: Props): ReactNode {
   const now = useNow();
   const { site, riskLevel, ownerName } = useLiveQuery(getActionReferences, action);
   const isStored = useLiveQuery(findAction, action.id) !== null;
@@ -27,11 +34,13 @@ export function ActionCard({ action }: { action: RemedialAction }): ReactNode {
         <ActionStatusPill action={action} now={now} />
         {riskLevel && <RiskPill riskLevel={riskLevel} />}
       </WrapRow>
-      {site && <IconText icon="business-outline">{site.name}</IconText>}
-      <WrapRow>
+      {isSiteShown && site && <IconText icon="business-outline">{site.name}</IconText>}
+      <WrapRow style={styles.assignment}>
         <ActionDueText action={action} now={now} />
         <IconText icon="person-outline">{ownerName}</IconText>
       </WrapRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ assignment: { justifyContent: 'space-between' } });

@@ -31,6 +31,8 @@ export function CloseActionForm({ action }: { action: RemedialAction }): ReactNo
   const submitCommand = useSubmitCommand(form, (values) =>
     saveOnce(() => closeAction(context, action.id, values)),
   );
+  // The footer repeats this error, because the keyboard can cover the field.
+  const photoErrorMessage = isCameraDenied ? null : (photos.fieldState.error?.message ?? null);
   useRecentCoordinates();
 
   return (
@@ -38,7 +40,7 @@ export function CloseActionForm({ action }: { action: RemedialAction }): ReactNo
       title="Close action"
       footer={
         <>
-          <ErrorBanner message={submitCommand.errorMessage} />
+          <ErrorBanner message={submitCommand.errorMessage ?? photoErrorMessage} />
           <Button label="Close action" onPress={submitCommand.run} />
         </>
       }
@@ -63,7 +65,7 @@ export function CloseActionForm({ action }: { action: RemedialAction }): ReactNo
           }
           photos={photos.field.value}
           onChange={photos.field.onChange}
-          errorMessage={photos.fieldState.error?.message}
+          errorMessage={photoErrorMessage}
         />
       </FormCard>
       <Text variant="secondary">

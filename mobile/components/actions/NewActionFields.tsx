@@ -7,6 +7,7 @@ import { findRecord } from '@/database/records';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import type { PromptValues } from '@/services/actions/actionForms';
+import { formatRelativeDate } from '@/services/dateFormats';
 import { FormTextField } from '../forms/FormTextField';
 import { RiskField } from '../risks/RiskField';
 import { DueDateField, OwnerField } from './AssignmentFields';
@@ -32,6 +33,9 @@ export function NewActionFields({ control }: { control: Control<PromptValues> })
         label="Risk"
         riskLevelId={risk.field.value}
         onSelect={selectRiskLevel}
+        hint={
+          riskLevel ? `To be put right by ${formatRelativeDate(due.field.value, now)}` : undefined
+        }
         errorMessage={risk.fieldState.error?.message}
       />
       <FormTextField

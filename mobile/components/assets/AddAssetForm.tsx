@@ -48,7 +48,7 @@ export function AddAssetForm({ job, templateId }: Props): ReactNode {
           control={form.control}
           name="name"
           label="Name"
-          hint="What it is and where, so that the next engineer finds it."
+          hint="Say what it is and where to find it."
           autoFocus={!template}
           enterKeyHint="next"
           submitBehavior="submit"
@@ -58,7 +58,7 @@ export function AddAssetForm({ job, templateId }: Props): ReactNode {
           control={form.control}
           name="tag"
           label="Tag"
-          hint="As printed on its label. Leave this empty if it has none."
+          hint="As on its label, if it has one."
           autoFocus={Boolean(template)}
           autoCapitalize="characters"
           autoCorrect={false}

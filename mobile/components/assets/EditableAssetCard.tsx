@@ -70,7 +70,7 @@ export function EditableAssetCard({ job, item, isCameraDenied }: Props): ReactNo
       {item.isUndecided && (
         <Banner
           tone="warning"
-          message="This needs an action, or a note that says why not."
+          message="Raise an action, or say why none is needed."
           action={{ label: 'Raise action', onPress: openActionPrompt }}
         />
       )}

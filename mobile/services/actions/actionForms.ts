@@ -28,6 +28,11 @@ export type ClosureValues = z.infer<typeof closureValuesSchema>;
 
 export type AssignmentValues = Pick<RemedialAction, 'ownerUserId' | 'due'>;
 
+function findNoActionNote(subject: ActionSubject): string | null {
+  if (subject.kind === 'step') return subject.answer.noActionNote;
+  return subject.kind === 'asset' ? subject.check.noActionNote : null;
+}
+
 export function getDefaultPromptValues(
   { database, userId, clock }: ServiceContext,
   subject: ActionSubject,
@@ -41,7 +46,7 @@ export function getDefaultPromptValues(
     ownerUserId: userId,
     due: calculateActionDueDate(riskScore, clock.now()),
     photos: [],
-    noActionNote: '',
+    noActionNote: findNoActionNote(subject) ?? '',
   };
 }
 

@@ -153,6 +153,12 @@ describe('default values', () => {
     });
   });
 
+  it('include a stored "no action" note', () => {
+    startWithAnswer(lidTarget, { value: 'fail', noActionNote: 'Refitted it' });
+
+    expect(getDefaultValues(lidTarget).noActionNote).toBe('Refitted it');
+  });
+
   it('make the engineer the owner', () => {
     expect(getDefaultValues({ jobId: job.id }).ownerUserId).toBe(organisation.engineer.userId);
   });

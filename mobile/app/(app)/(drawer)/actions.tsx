@@ -27,7 +27,7 @@ export default function ActionsScreen(): ReactNode {
       <CardList
         data={actionsByFilter[filter]}
         keyExtractor={(action) => action.id}
-        renderItem={({ item }) => <ActionCard action={item} />}
+        renderItem={({ item }) => <ActionCard action={item} isSiteShown />}
         ListHeaderComponent={
           <>
             <SearchField label="Search actions" value={searchText} onChangeText={setSearchText} />

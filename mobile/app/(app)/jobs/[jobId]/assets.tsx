@@ -1,13 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { ReadOnlyAssetCard } from '@/components/assets/AssetCard';
 import { AssetListHeader } from '@/components/assets/AssetListHeader';
 import { AssetsEmptyState } from '@/components/assets/AssetsEmptyState';
 import { EditableAssetCard } from '@/components/assets/EditableAssetCard';
 import { TemplatePrompts } from '@/components/assets/TemplatePrompts';
 import { JobUnavailableScreen } from '@/components/jobs/JobUnavailableScreen';
-import { CardList } from '@/components/layout/CardList';
+import { useCardListProps } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { CameraNeededBanner } from '@/components/photos/CameraNeededBanner';
 import { Button } from '@/components/ui/Button';
@@ -15,11 +16,14 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useRecentCoordinates } from '@/hooks/useRecentCoordinates';
 import { usePermission } from '@/hooks/usePermission';
 import { findAssetChecklist } from '@/services/assets/assetChecklist';
+import type { ChecklistItem } from '@/services/assets/assetChecklist';
 import { matchesAssetSearch } from '@/services/assets/jobAssets';
 
 export default function AssetCheckScreen(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const [searchText, setSearchText] = useState('');
+  const list = useRef<FlatList<ChecklistItem>>(null);
+  const listProps = useCardListProps();
   const checklist = useLiveQuery(findAssetChecklist, jobId);
   const [initialAssetIds] = useState(() => new Set(checklist?.items.map(({ asset }) => asset.id)));
   const isCameraDenied = usePermission('camera').status === 'denied';
@@ -35,6 +39,7 @@ export default function AssetCheckScreen(): ReactNode {
 
   function openAssetForm(templateId = ''): void {
     setSearchText('');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
     router.navigate(`/jobs/${jobId}/add-asset?templateId=${templateId}`);
   }
 
@@ -52,7 +57,9 @@ export default function AssetCheckScreen(): ReactNode {
         )
       }
     >
-      <CardList
+      <FlatList
+        {...listProps}
+        ref={list}
         data={visibleItems}
         keyExtractor={({ asset }) => asset.id}
         renderItem={({ item }) =>
