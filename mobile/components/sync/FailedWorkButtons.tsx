@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommand } from '@/hooks/useCommand';
 import { useAdapters } from '@/hooks/useRuntime';
-import { useServiceContext } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useSession';
 import { discardFailedWork } from '@/services/sync/failedWork';
 import type { WorkGroup } from '@/services/sync/unsyncedWork';
 import { ErrorBanner } from '../ui/Banner';
@@ -14,7 +14,7 @@ import { formatWorkCount } from './formatWorkCount';
 
 export function FailedWorkButtons({ group }: { group: WorkGroup }): ReactNode {
   const adapters = useAdapters();
-  const context = useServiceContext();
+  const { context, syncEngine } = useSession();
   const isRetryQueued = group.entries.some((entry) => entry.isRetryQueued);
 
   const discardCommand = useCommand(async () => {
@@ -25,7 +25,10 @@ export function FailedWorkButtons({ group }: { group: WorkGroup }): ReactNode {
       cancelLabel: 'Keep',
       isDestructive: true,
     });
-    if (isConfirmed) discardFailedWork(context, group);
+    if (!isConfirmed) return;
+    discardFailedWork(context, group);
+    // The next pull prunes a job that was retained only for this work.
+    void syncEngine.syncRecords();
   });
 
   return (

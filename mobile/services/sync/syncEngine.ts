@@ -20,6 +20,8 @@ export interface SyncEngine {
   uploadPhotos(): Promise<void>;
   syncStarted: Signal;
   syncProgressed: Signal<SyncProgress>;
+  /** A pull reached its last page, whatever became of the push before it. */
+  pullCompleted: Signal;
   /** Emits null after a successful sync. */
   syncFinished: Signal<SyncFailure | null>;
   uploadsProgressed: Signal<Progress>;
@@ -41,6 +43,7 @@ export function createSyncEngine(context: ServiceContext): SyncEngine {
   const signals = {
     syncStarted: createSignal(),
     syncProgressed: createSignal<SyncProgress>(),
+    pullCompleted: createSignal(),
     syncFinished: createSignal<SyncFailure | null>(),
     uploadsProgressed: createSignal<Progress>(),
     uploadsFinished: createSignal(),
@@ -62,6 +65,7 @@ export function createSyncEngine(context: ServiceContext): SyncEngine {
     );
     // Attempts made with no connection would only put the uploads into backoff.
     if (pullFailure !== 'unreachable') void uploadPhotos();
+    if (pullFailure === null) signals.pullCompleted.emit();
     signals.syncFinished.emit(pullFailure ?? pushFailure);
   });
 

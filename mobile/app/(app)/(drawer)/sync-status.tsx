@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { ReminderStatusCard } from '@/components/reminders/ReminderStatusCard';
 import { ClockWarning } from '@/components/sync/ClockWarning';
 import { SyncSummaryCard } from '@/components/sync/SyncSummaryCard';
 import { WorkGroupCard } from '@/components/sync/WorkGroupCard';
@@ -45,6 +46,7 @@ export default function SyncStatusScreen(): ReactNode {
             <SyncSummaryCard groups={groups} now={now} />
           </>
         }
+        ListFooterComponent={<ReminderStatusCard />}
       />
     </Screen>
   );
