@@ -17,14 +17,6 @@ export function canRaiseAction(user: SessionUser, job: Job): boolean {
   return isAssignee(user, job) || hasRole(user, 'supervisor');
 }
 
-function getActionSubject({ database }: ServiceContext, target: ActionTarget): ActionSubject {
-  const subject = findActionSubject(database, target);
-  if (subject) return subject;
-  throw new UserFacingError(
-    'This was not saved, because the job has changed or left this phone. Tell your supervisor what you found.',
-  );
-}
-
 /**
  * Returns the change that stores `noActionNote` on the subject's answer or check, or no change when
  * it is stored already. A step that allows a risk and has none also takes `riskLevelId`.
@@ -58,7 +50,15 @@ export function raiseAction(
 ): void {
   if (findAction(context.database, fields.id)) return;
 
-  const subject = getActionSubject(context, target);
+  // If a teammate has cleared the answer or check meanwhile, the action is saved as a hazard.
+  const subject =
+    findActionSubject(context.database, target) ??
+    findActionSubject(context.database, { jobId: target.jobId });
+  if (!subject) {
+    throw new UserFacingError(
+      'This was not saved, because the job is no longer on this phone. Tell your supervisor what you found.',
+    );
+  }
   const row = {
     ...fields,
     jobId: subject.job.id,
@@ -86,6 +86,7 @@ export function saveNoActionNote(
   noActionNote: string,
 ): void {
   requireEditableJob(context.database, target.jobId);
-  const subject = getActionSubject(context, target);
+  const subject = findActionSubject(context.database, target);
+  if (!subject) throw new UserFacingError('This result was cleared, so it needs no note.');
   recordChanges(context, createDecisionChanges(subject, { noActionNote, riskLevelId: null }));
 }

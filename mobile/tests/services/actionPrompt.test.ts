@@ -22,6 +22,7 @@ import { createPromptSchema, getDefaultPromptValues } from '@/services/actions/a
 import { selectOpenSubjectActions } from '@/services/actions/actionQueries';
 import { findActionSubject } from '@/services/actions/actionSubjects';
 import { raiseAction, saveNoActionNote } from '@/services/actions/raiseAction';
+import { clearStepAnswer } from '@/services/jobs/stepAnswers';
 import { recordChanges } from '@/services/sync/recordChanges';
 import { captureTestPhoto } from '../support/capturedPhotos';
 import { createTestPhone, signInOnPhone } from '../support/testPhone';
@@ -235,6 +236,18 @@ describe('raiseAction', () => {
     raiseDefaultAction(lidTarget);
 
     expect(getAnswer(lidTarget).noActionNote).toBeNull();
+  });
+
+  it('saves the action when the answer was cleared while the prompt was open', () => {
+    startWithAnswer(lidTarget, { value: 'fail' });
+    const values = getDefaultValues(lidTarget);
+    clearStepAnswer(phone.context, lidTarget);
+
+    raiseAction(phone.context, lidTarget, { ...values, id: randomUUID() });
+
+    expect(findJobDetails(phone.database, job.id).actions).toMatchObject([
+      { description: 'Failed: The tank lid is on' },
+    ]);
   });
 
   it('syncs without a rejected item after the job is submitted', async () => {
