@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { matchesSearch } from '@/services/search';
 import { CardList } from '../layout/CardList';
+import { ListEmptyState } from '../layout/ListEmptyState';
 import { Screen } from '../layout/Screen';
+import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import type { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';
 import { NEW_RECORD_ID } from './RecordLoader';
@@ -27,16 +29,6 @@ export function SetupCard({
   );
 }
 
-export function NoMatchesState(): ReactNode {
-  return (
-    <EmptyState
-      icon="search-outline"
-      title="Nothing matches"
-      message="Try fewer or different words."
-    />
-  );
-}
-
 interface Props<Item> {
   title: string;
   addLabel: string;
@@ -45,7 +37,8 @@ interface Props<Item> {
   renderCardContent: (record: Item) => ReactNode;
   /** Receives `NEW_RECORD_ID` from the add button. */
   onOpen: (id: string) => void;
-  emptyState: ReactElement;
+  emptyState: ComponentProps<typeof EmptyState>;
+  errorMessage?: string | null;
 }
 
 /** A searchable list screen whose cards and add button open a form. */
@@ -57,9 +50,10 @@ export function SetupList<Item extends { id: string }>({
   renderCardContent,
   onOpen,
   emptyState,
+  errorMessage = null,
 }: Props<Item>): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const hasRecords = records.length > 0;
+  const pluralNoun = title.toLowerCase();
 
   /** Clears the search, which could otherwise hide the new record. */
   function openEmptyForm(): void {
@@ -70,7 +64,12 @@ export function SetupList<Item extends { id: string }>({
   return (
     <Screen
       title={title}
-      footer={<Button label={addLabel} icon="add-outline" onPress={openEmptyForm} />}
+      footer={
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button label={addLabel} icon="add-outline" onPress={openEmptyForm} />
+        </>
+      }
     >
       <CardList
         data={records.filter((record) => matchesSearch(searchText, getSearchFields(record)))}
@@ -78,15 +77,17 @@ export function SetupList<Item extends { id: string }>({
           <SetupCard onPress={() => onOpen(item.id)}>{renderCardContent(item)}</SetupCard>
         )}
         ListHeaderComponent={
-          hasRecords ? (
+          records.length > 0 || searchText !== '' ? (
             <SearchField
-              label={`Search ${title.toLowerCase()}`}
+              label={`Search ${pluralNoun}`}
               value={searchText}
               onChangeText={setSearchText}
             />
           ) : null
         }
-        ListEmptyComponent={hasRecords ? <NoMatchesState /> : emptyState}
+        ListEmptyComponent={
+          <ListEmptyState pluralNoun={pluralNoun} searchText={searchText} {...emptyState} />
+        }
       />
     </Screen>
   );

@@ -64,13 +64,6 @@ export function selectTeamChoices(database: SqliteDatabase, selectedIds: string[
     .sort(compareNames);
 }
 
-export function selectActiveAssetTemplates(
-  database: SqliteDatabase,
-  taskTypeId: string,
-): AssetTemplate[] {
-  return selectAssetTemplateChoices(database, taskTypeId, null);
-}
-
 /** Returns the active templates of a task type, plus `selectedId` even if archived. */
 export function selectAssetTemplateChoices(
   database: SqliteDatabase,

@@ -1,7 +1,7 @@
 import type { TaskType } from '@fieldvouch/domain';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import {
-  selectActiveAssetTemplates,
+  selectAssetTemplateChoices,
   selectActiveTaskTypes,
   selectSteps,
 } from '@/database/queries/setup';
@@ -23,7 +23,7 @@ export function loadTaskTypeDraft(
     name,
     certificateTitle,
     steps: selectSteps(database, id, version).map((step) => stepDraftSchema.parse(step)),
-    assetTemplates: selectActiveAssetTemplates(database, id).map((template) => ({
+    assetTemplates: selectAssetTemplateChoices(database, id).map((template) => ({
       id: template.id,
       name: template.name,
     })),

@@ -1,4 +1,5 @@
 import {
+  createDeleteItem,
   createTaskTypeRow,
   createTestOrganisation,
   createUpsertItem,
@@ -152,6 +153,19 @@ describe('the task type editor', () => {
     await enterText('Search this list', 'lamp 437');
 
     expect(screen.getByText('437. Lamp 437')).toBeOnTheScreen();
+  });
+});
+
+describe('the empty risk level list', () => {
+  it('adds the standard five in one tap', async () => {
+    await organisation.admin.pushAcceptedItems(
+      organisation.riskLevels.map(({ id }) => createDeleteItem('risk_levels', { id })),
+    );
+    await renderAsAdmin('/setup/risk-levels');
+
+    await pressButton('Use the standard five');
+
+    expect(screen.getAllByText(/^Score \d$/)).toHaveLength(5);
   });
 });
 

@@ -11,7 +11,7 @@ import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
-import { NoMatchesState, SetupCard } from '../SetupList';
+import { SetupCard } from '../SetupList';
 import { StepCard } from './StepCard';
 import { useTaskTypeDraft } from './TaskTypeDraftProvider';
 
@@ -95,7 +95,13 @@ export function DraftList({ section, onSectionChange, onOpen, header, footer }: 
           )}
         </>
       }
-      ListEmptyComponent={items.length > 0 ? <NoMatchesState /> : EMPTY_STATES[section]}
+      ListEmptyComponent={
+        items.length > 0 ? (
+          <EmptyState icon="search-outline" title="Nothing matches" message="Try another word." />
+        ) : (
+          EMPTY_STATES[section]
+        )
+      }
       ListFooterComponent={footer}
       ListHeaderComponentStyle={styles.group}
       ListFooterComponentStyle={styles.group}

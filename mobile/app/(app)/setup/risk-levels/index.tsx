@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getRiskTone } from '@/components/risks/RiskPill';
 import { SetupList } from '@/components/setup/SetupList';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { WrapRow } from '@/components/ui/WrapRow';
@@ -13,23 +11,9 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServiceContext } from '@/hooks/useSession';
 import { addStandardRiskLevels } from '@/services/setup/riskLevels';
 
-function RiskLevelsEmptyState(): ReactNode {
+export default function RiskLevelsScreen(): ReactNode {
   const context = useServiceContext();
   const addCommand = useCommand(() => addStandardRiskLevels(context));
-  return (
-    <>
-      <ErrorBanner message={addCommand.errorMessage} />
-      <EmptyState
-        icon="warning-outline"
-        title="No risk levels yet"
-        message="Start with five levels from Very low to Critical, or add your own."
-        action={{ label: 'Use the standard five', onPress: addCommand.run }}
-      />
-    </>
-  );
-}
-
-export default function RiskLevelsScreen(): ReactNode {
   const riskLevels = useLiveQuery(selectRiskLevelChoices);
   return (
     <SetupList
@@ -49,7 +33,13 @@ export default function RiskLevelsScreen(): ReactNode {
           </WrapRow>
         </>
       )}
-      emptyState={<RiskLevelsEmptyState />}
+      emptyState={{
+        icon: 'warning-outline',
+        title: 'No risk levels yet',
+        message: 'Start with five levels from Very low to Critical, or add your own.',
+        action: { label: 'Use the standard five', onPress: addCommand.run },
+      }}
+      errorMessage={addCommand.errorMessage}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SetupList } from '@/components/setup/SetupList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconText } from '@/components/ui/IconText';
 import { Text } from '@/components/ui/Text';
 import { selectActiveSites } from '@/database/queries/setup';
@@ -23,13 +22,11 @@ export default function SitesScreen(): ReactNode {
           {address !== null && <IconText icon="location-outline">{address}</IconText>}
         </>
       )}
-      emptyState={
-        <EmptyState
-          icon="business-outline"
-          title="No sites yet"
-          message="Add each place that your engineers inspect."
-        />
-      }
+      emptyState={{
+        icon: 'business-outline',
+        title: 'No sites yet',
+        message: 'Add each place that your engineers inspect.',
+      }}
     />
   );
 }

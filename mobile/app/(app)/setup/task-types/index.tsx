@@ -3,21 +3,20 @@ import type { TaskType } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SetupList } from '@/components/setup/SetupList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconText } from '@/components/ui/IconText';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { WrapRow } from '@/components/ui/WrapRow';
 import {
   selectActiveTaskTypes,
-  selectActiveAssetTemplates,
+  selectAssetTemplateChoices,
   selectSteps,
 } from '@/database/queries/setup';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 
 function TaskTypeSummary({ taskType }: { taskType: TaskType }): ReactNode {
   const steps = useLiveQuery(selectSteps, taskType.id, taskType.version);
-  const assetTemplates = useLiveQuery(selectActiveAssetTemplates, taskType.id);
+  const assetTemplates = useLiveQuery(selectAssetTemplateChoices, taskType.id);
   return (
     <>
       <Text variant="title">{taskType.name}</Text>
@@ -42,13 +41,11 @@ export default function TaskTypesScreen(): ReactNode {
       getSearchFields={(taskType) => [taskType.name]}
       onOpen={(taskTypeId) => router.navigate(`/setup/task-types/${taskTypeId}`)}
       renderCardContent={(taskType) => <TaskTypeSummary taskType={taskType} />}
-      emptyState={
-        <EmptyState
-          icon="list-outline"
-          title="No task types yet"
-          message="Add each kind of inspection that you do, with its steps."
-        />
-      }
+      emptyState={{
+        icon: 'list-outline',
+        title: 'No task types yet',
+        message: 'Add each kind of inspection that you do, with its steps.',
+      }}
     />
   );
 }

@@ -2,7 +2,6 @@ import { formatCount } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SetupList } from '@/components/setup/SetupList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconText } from '@/components/ui/IconText';
 import { Text } from '@/components/ui/Text';
 import { selectActiveTeams, selectActiveUsers } from '@/database/queries/setup';
@@ -26,13 +25,11 @@ export default function TeamsScreen(): ReactNode {
           </IconText>
         </>
       )}
-      emptyState={
-        <EmptyState
-          icon="people-outline"
-          title="No teams yet"
-          message="Add a team to assign jobs that any of its members can do."
-        />
-      }
+      emptyState={{
+        icon: 'people-outline',
+        title: 'No teams yet',
+        message: 'Add a team to assign jobs that any of its members can do.',
+      }}
     />
   );
 }

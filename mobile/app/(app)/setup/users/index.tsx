@@ -3,7 +3,6 @@ import type { User } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SetupList } from '@/components/setup/SetupList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconText } from '@/components/ui/IconText';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -46,13 +45,11 @@ export default function UsersScreen(): ReactNode {
       ]}
       onOpen={(userId) => router.navigate(`/setup/users/${userId}`)}
       renderCardContent={(user) => <UserSummary user={user} teamNames={getTeamNames(user)} />}
-      emptyState={
-        <EmptyState
-          icon="person-outline"
-          title="No users on this phone yet"
-          message="Connect, then pull down to get them."
-        />
-      }
+      emptyState={{
+        icon: 'person-outline',
+        title: 'No users on this phone yet',
+        message: 'Connect, then pull down to get them.',
+      }}
     />
   );
 }

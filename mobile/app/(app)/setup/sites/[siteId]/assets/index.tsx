@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RecordUnavailableScreen } from '@/components/setup/RecordLoader';
 import { SetupList } from '@/components/setup/SetupList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconText } from '@/components/ui/IconText';
 import { Text } from '@/components/ui/Text';
 import { selectActiveSiteAssets } from '@/database/queries/setup';
@@ -28,13 +27,11 @@ export default function SiteAssetsScreen(): ReactNode {
           <IconText icon="list-outline">{taskTypeName}</IconText>
         </>
       )}
-      emptyState={
-        <EmptyState
-          icon="cube-outline"
-          title="No assets yet"
-          message={`Add the equipment at ${site.name}. Engineers can also add it during a job.`}
-        />
-      }
+      emptyState={{
+        icon: 'cube-outline',
+        title: 'No assets yet',
+        message: `Add the equipment at ${site.name}. Engineers can also add it during a job.`,
+      }}
     />
   );
 }
