@@ -81,10 +81,9 @@ export function startNotificationEngine(
     if (items.some(({ table }) => REMINDER_TABLES.includes(table)))
       void requestWork(updateReminders);
   });
-  syncEngine.syncFinished.subscribe((failure) => {
-    // A failed sync may have saved some pages, and delivered reminders need replacing offline too.
-    void requestWork(updateReminders);
-    if (failure !== null) return;
+  // A failed sync may have saved some pages, and delivered reminders need replacing offline too.
+  syncEngine.syncFinished.subscribe(() => void requestWork(updateReminders));
+  syncEngine.pullCompleted.subscribe(() => {
     void requestWork(showMessages);
     void registerOnce();
   });

@@ -84,8 +84,8 @@ function markAsShown(database: SqliteDatabase, messages: PushMessage[]): void {
 }
 
 /**
- * Shows each pulled message once. Call it after a complete sync, when the jobs and actions that the
- * messages name have arrived too. The messages of a phone's first sync are history and are skipped.
+ * Shows each pulled message once. Call it after a complete pull, when the jobs and actions that the
+ * messages name have arrived too. The messages of a phone's first pull are history and are skipped.
  */
 export async function showNewPushMessages({ database, adapters }: ServiceContext): Promise<void> {
   const newMessages = database

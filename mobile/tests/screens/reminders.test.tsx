@@ -106,8 +106,8 @@ describe('tapping a notification', () => {
   );
 
   it.each([
-    ['/jobs/removed', /This job is (not|no longer)/],
-    ['/actions/removed', /This action is (not|no longer)/],
+    ['/jobs/removed', 'This job is no longer on this phone'],
+    ['/actions/removed', 'This action is not on this phone'],
   ])('for %s says that the record is gone', async (path, expectedText) => {
     await renderApp(phone);
 
