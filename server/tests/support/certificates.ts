@@ -17,10 +17,12 @@ import { readPdfPages } from './pdfText';
 export async function createAnsweredJob(organisation, { steps = [{}], site, taskType } = {}) {
   const siteRow = createSiteRow(site);
   await organisation.admin.pushAcceptedItems([createUpsertItem('sites', siteRow)]);
-  const job = await scheduleTestJob(organisation, {
-    siteId: siteRow.id,
-    taskType: createTaskTypeRow({ ...taskType, steps }),
-  });
+  const job = await scheduleTestJob(
+    { ...organisation, site: siteRow },
+    {
+      taskType: createTaskTypeRow({ ...taskType, steps }),
+    },
+  );
   await organisation.engineer.pushAcceptedItems([
     createStartItem(job),
     ...job.steps.map((step) => createAnswerItem(job, step, step.answer)),
