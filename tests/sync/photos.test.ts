@@ -11,7 +11,7 @@ import { countUnsyncedWork } from '@/database/queries/outbox';
 import { findRecord } from '@/database/records';
 import { saveDraftValues } from '@/services/actions/formDrafts';
 import { startJob } from '@/services/jobs/startJob';
-import { deleteStepPhoto } from '@/services/jobs/stepPhotos';
+import { deleteJobPhoto } from '@/services/jobs/jobPhotos';
 import { resolvePhotoUri } from '@/services/photos/photoFiles';
 import { discardFailedWork, retryWork } from '@/services/sync/failedWork';
 import { recordChanges } from '@/services/sync/recordChanges';
@@ -238,7 +238,7 @@ describe('a photo deleted before its file is uploaded', () => {
   });
 
   it('leaves neither an upload nor a file', async () => {
-    deleteStepPhoto(phone.context, photo);
+    deleteJobPhoto(phone.context, photo);
 
     await restartAndCleanUp();
 
@@ -257,7 +257,7 @@ describe('a photo deleted before its file is uploaded', () => {
   });
 
   it('is still uploaded when the server rejects the delete', async () => {
-    deleteStepPhoto(phone.context, photo);
+    deleteJobPhoto(phone.context, photo);
     await organisation.teammate.pushAcceptedItems(createCompletionItems(job));
 
     await restartAndCleanUp();

@@ -14,7 +14,7 @@ import {
   markAsset,
 } from '@/services/assets/assetChecks';
 import { formatAssetName } from '@/services/assets/jobAssets';
-import { canDeleteStepPhoto, deleteStepPhoto } from '@/services/jobs/stepPhotos';
+import { canDeleteJobPhoto, deleteJobPhoto } from '@/services/jobs/jobPhotos';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { Banner, ErrorBanner } from '../ui/Banner';
@@ -77,8 +77,8 @@ export function EditableAssetCard({ job, item, isCameraDenied }: Props): ReactNo
       <AssetDecision item={item} />
       <PhotoGrid
         photos={photos}
-        canDelete={(photo) => canDeleteStepPhoto(context.userId, job, photo)}
-        onDelete={(photo) => deleteStepPhoto(context, photo)}
+        canDelete={(photo) => canDeleteJobPhoto(context.userId, job, photo)}
+        onDelete={(photo) => deleteJobPhoto(context, photo)}
       />
       {check && (
         <WrapRow style={styles.controls}>

@@ -1,11 +1,10 @@
-import { findEffectiveSignature, formatCoordinates } from '@fieldvouch/domain';
+import { findEffectiveSignature } from '@fieldvouch/domain';
 import type { Signature } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import type { JobDetails } from '@/database/queries/jobs';
-import { formatDateTime } from '@/services/dateFormats';
+import { RecordOrigin } from '../review/RecordOrigin';
 import { SignatureImage } from '../signatures/SignatureImage';
 import { Card } from '../ui/Card';
-import { IconText } from '../ui/IconText';
 
 function SignatureCard({
   verb,
@@ -18,8 +17,7 @@ function SignatureCard({
   return (
     <Card title={`${verb} by ${signature.signerName}`}>
       <SignatureImage svgPath={signature.svgPath} signerName={signature.signerName} />
-      <IconText icon="time-outline">{formatDateTime(signature.signedAt)}</IconText>
-      <IconText icon="location-outline">{formatCoordinates(signature)}</IconText>
+      <RecordOrigin record={signature} recordedAt={signature.signedAt} />
     </Card>
   );
 }

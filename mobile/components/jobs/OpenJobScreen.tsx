@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { JobDetails } from '@/database/queries/jobs';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useIsOnline } from '@/hooks/useSession';
 import { selectOpenSiteActions } from '@/services/actions/actionQueries';
 import { calculateStepProgress } from '@/services/jobs/stepProgress';
 import { ActionCard } from '../actions/ActionCard';
 import { CardList } from '../layout/CardList';
 import { Screen } from '../layout/Screen';
 import { OutdatedSignOffBanner } from '../signOff/OutdatedSignOffBanner';
+import { UrgentActionBanners } from '../signOff/UrgentActionBanners';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { JobAssetsCard } from './JobAssetsCard';
@@ -21,6 +23,7 @@ import { StepProgressBar } from './StepProgressBar';
 export function OpenJobScreen({ details }: { details: JobDetails }): ReactNode {
   const { job, outcomes } = details;
   const siteActions = useLiveQuery(selectOpenSiteActions, job.siteId);
+  const isOnline = useIsOnline();
   const isInProgress = job.status === 'in_progress';
 
   return (
@@ -30,6 +33,7 @@ export function OpenJobScreen({ details }: { details: JobDetails }): ReactNode {
         renderItem={({ item }) => <ActionCard action={item} />}
         ListHeaderComponent={
           <>
+            {!isOnline && <UrgentActionBanners details={details} />}
             <OutdatedSignOffBanner jobId={job.id} />
             <ReturnReasonBanner job={job} />
             <JobFactsCard details={details} />

@@ -1,4 +1,4 @@
-import { hasRole, isJobOpen } from '@fieldvouch/domain';
+import { isJobOpen } from '@fieldvouch/domain';
 import type { RemedialAction, StepOutcome } from '@fieldvouch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList } from 'react-native';
@@ -7,6 +7,7 @@ import type { JobDetails } from '@/database/queries/jobs';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { selectOpenSiteActions } from '@/services/actions/actionQueries';
+import { canRaiseAction } from '@/services/actions/raiseAction';
 import type { JobAccess } from '@/services/jobs/jobAccess';
 import { calculateStepProgress } from '@/services/jobs/stepProgress';
 import { ActionCard } from '../actions/ActionCard';
@@ -49,8 +50,6 @@ export function ReadOnlyJobScreen({
   const listProps = useCardListProps();
   const certificate = useLiveQuery(findJobCertificate, job.id);
   const siteActions = useLiveQuery(selectOpenSiteActions, job.siteId);
-  const canRaiseAction =
-    access === 'assignee' || (access === 'viewer' && hasRole(user, 'supervisor'));
 
   const sections: Section[] = [
     {
@@ -69,7 +68,7 @@ export function ReadOnlyJobScreen({
         <SiteActionsHeader
           jobId={job.id}
           actionCount={siteActions.length}
-          canRaiseAction={canRaiseAction}
+          canRaiseAction={access !== 'removed' && canRaiseAction(user, job)}
         />
       ),
     },

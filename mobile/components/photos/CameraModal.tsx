@@ -21,7 +21,8 @@ interface Props {
 }
 
 export function CameraModal({ onCapture, onClose }: Props): ReactNode {
-  const { Viewfinder } = useAdapters().camera;
+  const adapters = useAdapters();
+  const { Viewfinder } = adapters.camera;
   const context = useServiceContext();
   const viewfinder = useRef<ViewfinderHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
@@ -38,11 +39,23 @@ export function CameraModal({ onCapture, onClose }: Props): ReactNode {
     onCapture(await storeCapturedPhoto(context, acceptedCapture));
     onClose();
   });
+  const closeCommand = useCommand(async () => {
+    if (saveCommand.isPending) return;
+    const isConfirmed =
+      capture === null ||
+      (await adapters.requestConfirmation({
+        title: 'Discard this photo?',
+        message: 'It is not saved until you choose Use photo.',
+        confirmLabel: 'Discard',
+        isDestructive: true,
+      }));
+    if (isConfirmed) onClose();
+  });
 
   return (
     <MediaModal
       closeLabel="Close camera"
-      onClose={onClose}
+      onClose={closeCommand.run}
       headerAction={
         !capture && (
           <IconButton

@@ -6,6 +6,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { formatReceiptTitle, getReceipt } from '@/services/jobs/receipt';
 import type { DeliveryState } from '@/services/jobs/receipt';
 import { Banner } from '../ui/Banner';
+import { UrgentActionBanners } from './UrgentActionBanners';
 
 const NOTICES: Record<DeliveryState, { tone: Tone; message: string }> = {
   rejected: { tone: 'fail', message: 'Your work is kept on this phone. Sync status says why.' },
@@ -31,14 +32,7 @@ export function ReceiptBanners({ details }: { details: JobDetails }): ReactNode 
   const receipt = useLiveQuery(getReceipt, details);
   return (
     <>
-      {receipt.unsentUrgentActions.map(({ id, description }) => (
-        <Banner
-          key={id}
-          tone="fail"
-          title="Phone the office now"
-          message={`They have not received this urgent action: ${description}`}
-        />
-      ))}
+      <UrgentActionBanners details={details} />
       <Banner
         {...NOTICES[receipt.state]}
         title={formatReceiptTitle(receipt)}

@@ -49,7 +49,7 @@ export function ScoreCard({ details }: { details: JobDetails }): ReactNode {
           value={failCount}
           color={failCount > 0 ? tones.fail.foreground : undefined}
         />
-        <Figure label="Actions" value={actions.length} />
+        <Figure label={actions.length === 1 ? 'Action' : 'Actions'} value={actions.length} />
       </WrapRow>
       {notTakenCount > 0 && (
         <IconText icon="remove-circle-outline" color={tones.warning.foreground}>

@@ -104,6 +104,10 @@ export function SignOffSummary({ details }: { details: JobDetails }): ReactNode 
       )}
       <AssetSummary details={details} />
       {renderSteps(
+        'Skipped steps',
+        ({ step, result }) => !step.required && result === 'unanswered',
+      )}
+      {renderSteps(
         'Answered by someone else',
         ({ answer }) => answer !== null && answer.authorId !== userId,
       )}

@@ -41,7 +41,9 @@ export function AnswerInput({ step, editor, onFail }: Props): ReactNode {
     case 'number':
       return (
         <>
-          <ReadingField step={step} editor={editor} onSubmit={() => commitValue(value)} />
+          {value !== 'na' && (
+            <ReadingField step={step} editor={editor} onSubmit={() => commitValue(value)} />
+          )}
           <Chip
             role="checkbox"
             label="N/A: reading not taken"
@@ -49,7 +51,12 @@ export function AnswerInput({ step, editor, onFail }: Props): ReactNode {
             onPress={toggleReadingNotTaken}
           />
           {value === 'na' && (
-            <AnswerTextField editor={editor} fieldName="note" label="Why was it not taken?" />
+            <AnswerTextField
+              editor={editor}
+              fieldName="note"
+              label="Why was it not taken?"
+              autoFocus={editor.fields.note === ''}
+            />
           )}
         </>
       );

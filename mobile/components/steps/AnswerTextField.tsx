@@ -6,14 +6,16 @@ interface Props {
   editor: AnswerEditor;
   fieldName: 'value' | 'note';
   label: string;
+  autoFocus?: boolean;
 }
 
 /** A multiline field that is saved on every keystroke. */
-export function AnswerTextField({ editor, fieldName, label }: Props): ReactNode {
+export function AnswerTextField({ editor, fieldName, label, autoFocus }: Props): ReactNode {
   return (
     <TextField
       multiline
       label={label}
+      autoFocus={autoFocus}
       value={editor.fields[fieldName]}
       onChangeText={(text) => editor.typeText(fieldName, text)}
       onBlur={editor.finishTyping}

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: targetSizes.large,
+    minWidth: '30%',
     minHeight: targetSizes.large,
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,

@@ -4,20 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, fontSizes, spacing, targetSizes } from '@/constants/theme';
 import type { AnswerEditor } from '@/hooks/useAnswerEditor';
+import { toggleSign } from '@/services/setup/typedNumbers';
 import { StepResultPill } from '../jobs/ResultPills';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
 import { WrapRow } from '../ui/WrapRow';
-
-const MINUS_PATTERN = /^\s*[-−–—]/;
-const OPTIONAL_PLUS_PATTERN = /^\s*\+?/;
-
-function toggleSign(text: string): string {
-  return MINUS_PATTERN.test(text)
-    ? text.replace(MINUS_PATTERN, '')
-    : text.replace(OPTIONAL_PLUS_PATTERN, '-');
-}
 
 interface Props {
   step: StepTemplate;

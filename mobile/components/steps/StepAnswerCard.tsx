@@ -1,16 +1,15 @@
-import { formatAnswerValue, formatCoordinates, formatLimits, isDecimal } from '@fieldvouch/domain';
-import type { StepAnswer, StepOutcome } from '@fieldvouch/domain';
+import { formatAnswerValue, formatLimits, isDecimal } from '@fieldvouch/domain';
+import type { StepOutcome } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { tones } from '@/constants/theme';
 import { findRecord } from '@/database/records';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { formatDateTime } from '@/services/dateFormats';
 import { StepResultPill } from '../jobs/ResultPills';
 import { PhotoGrid } from '../photos/PhotoGrid';
+import { RecordOrigin } from '../review/RecordOrigin';
 import { RiskPill } from '../risks/RiskPill';
 import { Card } from '../ui/Card';
-import { IconText } from '../ui/IconText';
 import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
 
@@ -21,19 +20,6 @@ function AnswerNote({ label, text }: { label: string; text: string | null }): Re
       <Text variant="label">{label}</Text>
       <Text>{text}</Text>
     </View>
-  );
-}
-
-function AnswerOrigin({ answer }: { answer: StepAnswer }): ReactNode {
-  const author = useLiveQuery(findRecord<'users'>, 'users', answer.authorId);
-  return (
-    <>
-      <IconText icon="person-outline">
-        {author && `${author.displayName}, `}
-        {formatDateTime(answer.answeredAt)}
-      </IconText>
-      <IconText icon="location-outline">{formatCoordinates(answer)}</IconText>
-    </>
   );
 }
 
@@ -72,7 +58,7 @@ export function StepAnswerCard({ outcome, stepNumber }: Props): ReactNode {
           <AnswerNote label="Note" text={answer.note} />
           <AnswerNote label="Why no action was raised" text={answer.noActionNote} />
           <PhotoGrid photos={photos} />
-          <AnswerOrigin answer={answer} />
+          <RecordOrigin record={answer} recordedAt={answer.answeredAt} />
         </>
       )}
     </Card>

@@ -1,7 +1,7 @@
 import type { Job, StepOutcome } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import { useServiceContext } from '@/hooks/useSession';
-import { addStepPhoto, canDeleteStepPhoto, deleteStepPhoto } from '@/services/jobs/stepPhotos';
+import { addStepPhoto, canDeleteJobPhoto, deleteJobPhoto } from '@/services/jobs/jobPhotos';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { PhotoGrid } from '../photos/PhotoGrid';
 
@@ -12,8 +12,8 @@ export function StepPhotos({ job, outcome }: { job: Job; outcome: StepOutcome })
     <>
       <PhotoGrid
         photos={outcome.photos}
-        canDelete={(photo) => canDeleteStepPhoto(context.userId, job, photo)}
-        onDelete={(photo) => deleteStepPhoto(context, photo)}
+        canDelete={(photo) => canDeleteJobPhoto(context.userId, job, photo)}
+        onDelete={(photo) => deleteJobPhoto(context, photo)}
       />
       <AddPhotoButton onCapture={(photo) => addStepPhoto(context, stepReference, photo)} />
     </>

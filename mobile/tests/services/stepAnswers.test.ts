@@ -12,7 +12,7 @@ import { countUnsyncedWork } from '@/database/queries/outbox';
 import { findResumeStepId, saveResumeStepId } from '@/services/jobs/resumeStep';
 import { startJob } from '@/services/jobs/startJob';
 import { clearStepAnswer } from '@/services/jobs/stepAnswers';
-import { deleteStepPhoto } from '@/services/jobs/stepPhotos';
+import { deleteJobPhoto } from '@/services/jobs/jobPhotos';
 import {
   getOutcome,
   getStepReference,
@@ -198,7 +198,7 @@ describe('step photos', () => {
     const { phone, job } = await startJobWithSteps([PHOTO_STEP]);
     await takeStepPhoto(phone, job);
 
-    deleteStepPhoto(phone.context, getOutcome(phone, job).photos[0]);
+    deleteJobPhoto(phone.context, getOutcome(phone, job).photos[0]);
     await phone.syncAll();
 
     expect(getOutcome(phone, job).result).toBe('unanswered');
@@ -211,7 +211,7 @@ describe('step photos', () => {
 
     const [photo] = getOutcome(phone, job).photos;
 
-    expect(() => deleteStepPhoto(phone.context, photo)).toThrow('until they are submitted');
+    expect(() => deleteJobPhoto(phone.context, photo)).toThrow('until they are submitted');
   });
 });
 

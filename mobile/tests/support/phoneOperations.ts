@@ -3,7 +3,7 @@ import { findJobDetails } from '@/database/queries/jobs';
 import { selectFailedEntries } from '@/database/queries/outbox';
 import { startJob } from '@/services/jobs/startJob';
 import { saveStepAnswer } from '@/services/jobs/stepAnswers';
-import { addStepPhoto } from '@/services/jobs/stepPhotos';
+import { addStepPhoto } from '@/services/jobs/jobPhotos';
 import { serialiseJobContent, submitJob } from '@/services/jobs/submitJob';
 import { storeCapturedPhoto } from '@/services/photos/photoFiles';
 import { loadStoredSession } from '@/services/session/session';

@@ -3,9 +3,9 @@ import { sql } from 'drizzle-orm';
 import { findJobDetails } from '@/database/queries/jobs';
 import { startJob } from '@/services/jobs/startJob';
 import { saveStepAnswer } from '@/services/jobs/stepAnswers';
-import { addStepPhoto } from '@/services/jobs/stepPhotos';
+import { addStepPhoto } from '@/services/jobs/jobPhotos';
 import { serialiseJobContent, submitJob } from '@/services/jobs/submitJob';
-import { storeCapturedPhoto } from '@/services/photos/photoFiles';
+import { captureTestPhoto } from './capturedPhotos';
 import { signInOnPhone } from './testPhone';
 
 /** Schedules a team job with `steps`, signs the engineer in on `testPhone` and starts the job. */
@@ -33,12 +33,7 @@ export function getOutcome(phone, job, stepIndex = 0) {
 }
 
 export async function takeStepPhoto({ context }, job, stepIndex = 0) {
-  const capture = { uri: 'file:///cache/capture.jpg', takenAt: context.clock.now().toISOString() };
-  addStepPhoto(
-    context,
-    getStepReference(job, stepIndex),
-    await storeCapturedPhoto(context, capture),
-  );
+  addStepPhoto(context, getStepReference(job, stepIndex), await captureTestPhoto(context));
 }
 
 /** Returns a sign-off whose signature covers the job as the phone stores it now. */

@@ -6,7 +6,7 @@ import { closeAction } from '@/services/actions/updateAction';
 import { addAssetPhoto, clearAssetCheck, markAsset } from '@/services/assets/assetChecks';
 import { startJob } from '@/services/jobs/startJob';
 import { clearStepAnswer, saveStepAnswer } from '@/services/jobs/stepAnswers';
-import { addStepPhoto, deleteStepPhoto } from '@/services/jobs/stepPhotos';
+import { addStepPhoto, deleteJobPhoto } from '@/services/jobs/jobPhotos';
 import { discardFailedWork } from '@/services/sync/failedWork';
 import { selectWorkGroups } from '@/services/sync/unsyncedWork';
 import { capturePhoto, signOffJob } from '@/tests/support/phoneOperations';
@@ -53,7 +53,7 @@ export const engineerOperations = {
 
   async deletePhoto(phone, { targetIndex, valueIndex }) {
     const { photos } = await openJob(phone, targetIndex);
-    deleteStepPhoto(phone.context, chooseValue(photos, valueIndex));
+    deleteJobPhoto(phone.context, chooseValue(photos, valueIndex));
   },
 
   async checkAsset(phone, { targetIndex }, world) {

@@ -30,13 +30,13 @@ export function addStepPhoto(
 }
 
 /** Returns true for the user's own photo that has not been part of a submission. */
-export function canDeleteStepPhoto(userId: string, job: Job, photo: Photo): boolean {
+export function canDeleteJobPhoto(userId: string, job: Job, photo: Photo): boolean {
   return photo.authorId === userId && photo.jobVersion === job.version;
 }
 
-export function deleteStepPhoto(context: ServiceContext, photo: Photo): void {
+export function deleteJobPhoto(context: ServiceContext, photo: Photo): void {
   const job = requireEditableJob(context.database, photo.jobId);
-  if (!canDeleteStepPhoto(context.userId, job, photo)) {
+  if (!canDeleteJobPhoto(context.userId, job, photo)) {
     throw new UserFacingError('You can delete only your own photos, until they are submitted.');
   }
   const row = { id: photo.id, jobId: job.id, jobVersion: job.version };
