@@ -1,5 +1,4 @@
 import { isValidAnswerValue } from '../rules/answers';
-import { getAssetCheckId, getStepAnswerId } from '../rules/ids';
 import type { Job } from '../schemas/jobRecords';
 import type { AssetCheckRow, JobRowDelete, SignatureRow, StepAnswerRow } from '../schemas/jobRows';
 import { acceptUpsert } from './acceptance';
@@ -14,15 +13,6 @@ import { ItemRejection } from './rejections';
 import { createWrite } from './state';
 import type { Acceptance, PushContext } from './state';
 
-function requireId(receivedId: string, expectedId: string): void {
-  if (receivedId !== expectedId) {
-    throw new ItemRejection(
-      'invalid_value',
-      `Row id mismatch: expected=${expectedId}, received=${receivedId}`,
-    );
-  }
-}
-
 export function evaluateStepAnswer(context: PushContext, row: StepAnswerRow): Acceptance {
   const job = requireJobInProgress(context, row);
   const step = context.store.step_templates.get(row.stepId);
@@ -32,7 +22,6 @@ export function evaluateStepAnswer(context: PushContext, row: StepAnswerRow): Ac
       `Step is not in the job's task type version: stepId=${row.stepId}, taskTypeVersion=${job.taskTypeVersion}`,
     );
   }
-  requireId(row.id, getStepAnswerId(job.id, step.id));
   requireReference(context, 'risk_levels', row.riskLevelId);
   if (!isValidAnswerValue(step, row.value)) {
     throw new ItemRejection(
@@ -51,7 +40,6 @@ export function evaluateAssetCheck(context: PushContext, row: AssetCheckRow): Ac
       `Asset is not at the job's site: assetId=${row.assetId}, siteId=${job.siteId}`,
     );
   }
-  requireId(row.id, getAssetCheckId(job.id, row.assetId));
   return acceptUpsert(context, 'asset_checks', { ...row, authorId: context.actor.id });
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pushItemSchema } from '../api/push';
 import type { Conflict, PushItem } from '../api/push';
+import { getAssetCheckId, getStepAnswerId } from '../rules/ids';
 import { idSchema } from '../schemas/fields';
 
 /** `receivedId` is the item id as the client wrote it, which the response must echo. */
@@ -19,19 +20,34 @@ const malformedItemSchema = z
   })
   .catch({ id: '', row: {} });
 
-function parseItem(receivedItem: unknown): ParsedItem {
-  const result = pushItemSchema.safeParse(receivedItem);
-  if (result.success) return { receivedId: (receivedItem as PushItem).id, item: result.data };
-
+function rejectMalformedItem(receivedItem: unknown, path: string, cause: string): ParsedItem {
   const { id, table, row } = malformedItemSchema.parse(receivedItem);
-  const [issue] = result.error.issues;
-  const message = `Invalid item at "${issue?.path.join('.')}": ${issue?.message}`;
+  const message = `Invalid item at "${path}": ${cause}`;
   return {
     receivedId: id,
     item: null,
     conflict: { id, code: 'invalid', reason: 'malformed_item', message },
     jobId: (table === 'jobs' ? row.id : row.jobId) ?? null,
   };
+}
+
+function getExpectedRowId({ table, op, row }: PushItem): string {
+  if (op === 'upsert' && table === 'step_answers') return getStepAnswerId(row.jobId, row.stepId);
+  if (op === 'upsert' && table === 'asset_checks') return getAssetCheckId(row.jobId, row.assetId);
+  return row.id;
+}
+
+function parseItem(receivedItem: unknown): ParsedItem {
+  const { data: item, error } = pushItemSchema.safeParse(receivedItem);
+  if (error) {
+    const { path = [], message = '' } = error.issues[0] ?? {};
+    return rejectMalformedItem(receivedItem, path.join('.'), message);
+  }
+  const expectedRowId = getExpectedRowId(item);
+  if (item.row.id !== expectedRowId) {
+    return rejectMalformedItem(receivedItem, 'row.id', `Expected ${expectedRowId}`);
+  }
+  return { receivedId: (receivedItem as PushItem).id, item };
 }
 
 export function parsePushItems(receivedItems: unknown[]): ParsedItem[] {

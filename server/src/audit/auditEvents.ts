@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AuditAction, AuditEvent } from '@fieldvouch/domain';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { writeRowsInBulk } from '../database/bulkWrite';
 import type { Change } from '../database/changeTransaction';
 import { matchAnyId } from '../database/conditions';
@@ -26,11 +26,12 @@ export async function selectExistingEventIds(
   change: Change,
   eventIds: string[],
 ): Promise<Set<string>> {
+  // With org_id in the condition, outdated statistics make PostgreSQL scan the whole organisation.
   const events = await change.transaction
-    .select({ id: auditEvents.id })
+    .select({ id: auditEvents.id, orgId })
     .from(auditEvents)
-    .where(and(matchAnyId(auditEvents.id, eventIds), eq(orgId, change.orgId)));
-  return new Set(events.map((event) => event.id));
+    .where(matchAnyId(auditEvents.id, eventIds));
+  return new Set(events.filter((event) => event.orgId === change.orgId).map((event) => event.id));
 }
 
 /** Returns the events of a job and its rows, oldest first. */

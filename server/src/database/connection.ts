@@ -16,6 +16,8 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     options: '-c TimeZone=UTC -c DateStyle=ISO',
+    // Lets a transaction send its independent queries together, with Promise.all.
+    pipeline: true,
   });
   // An unhandled 'error' event ends the process. The pool only listens to its idle clients.
   pool.on('error', onConnectionError);

@@ -1,14 +1,27 @@
 import { createRecordStore } from '@fieldvouch/domain';
 import type { KnownIds, PushItem, RecordStore, StoredTable } from '@fieldvouch/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { selectExistingEventIds } from '../audit/auditEvents';
 import type { Change } from '../database/changeTransaction';
 import { matchAnyId } from '../database/conditions';
 import { RECORD_TABLE_NAMES, RECORD_TABLES, selectRecords } from '../database/records';
-import { assetTemplates, jobs, stepTemplates, taskTypes, users } from '../database/schema';
+import {
+  assetTemplates,
+  jobs,
+  remedialActions,
+  stepTemplates,
+  taskTypes,
+  users,
+} from '../database/schema';
 import { collectReferencedIds, collectTargetIds } from './referencedIds';
 
+type RecordQuery<Table extends StoredTable = StoredTable> = [
+  table: Table,
+  condition: SQL | undefined,
+];
+
+const JOB_ROW_TABLES = ['step_answers', 'asset_checks', 'photos', 'signatures'] as const;
 /** The ids of these rows derive from their job's id, so loading a job's rows finds them all. */
 const DERIVED_ID_TABLES: StoredTable[] = ['step_answers', 'asset_checks'];
 const CLIENT_ID_TABLES = RECORD_TABLE_NAMES.filter((table) => !DERIVED_ID_TABLES.includes(table));
@@ -16,46 +29,59 @@ const CLIENT_ID_TABLES = RECORD_TABLE_NAMES.filter((table) => !DERIVED_ID_TABLES
 async function loadRecords<Table extends StoredTable>(
   { transaction, orgId }: Change,
   store: RecordStore,
-  table: Table,
-  condition: SQL | undefined,
+  [table, condition]: RecordQuery<Table>,
 ): Promise<void> {
   for (const record of await selectRecords(transaction, orgId, table, condition)) {
     store[table].set(record.id, record);
   }
 }
 
-/** Loads the rows, task types and steps of the jobs in `store`. */
-async function loadJobContents(
-  change: Change,
-  store: RecordStore,
-  items: PushItem[],
-): Promise<void> {
-  if (store.jobs.size === 0) return;
-  for (const table of ['step_answers', 'asset_checks', 'photos', 'signatures'] as const) {
-    await loadRecords(
-      change,
-      store,
-      table,
-      matchAnyId(RECORD_TABLES[table].jobId, store.jobs.keys()),
-    );
-  }
+/** Returns the queries that depend on `items` alone. */
+function listItemQueries(actorId: string, items: PushItem[]): RecordQuery[] {
+  const ids = collectReferencedIds(items);
+  ids.add('users', actorId);
+  const jobIds = ids.get('jobs');
+  const queries: RecordQuery[] = [];
 
+  for (const table of CLIENT_ID_TABLES) {
+    if (ids.get(table).length > 0)
+      queries.push([table, matchAnyId(RECORD_TABLES[table].id, ids.get(table))]);
+  }
+  for (const table of JOB_ROW_TABLES) {
+    if (jobIds.length > 0) queries.push([table, matchAnyId(RECORD_TABLES[table].jobId, jobIds)]);
+  }
+  if (items.some((item) => item.table === 'photos' && item.op === 'delete')) {
+    queries.push(['remedial_actions', matchAnyId(remedialActions.jobId, jobIds)]);
+  }
+  if (items.some((item) => item.table === 'users')) {
+    queries.push(['users', eq(users.role, 'admin')]);
+  }
+  if (items.some((item) => item.table === 'task_types')) {
+    queries.push(['asset_templates', matchAnyId(assetTemplates.taskTypeId, ids.get('task_types'))]);
+  }
+  if (items.some((item) => item.table === 'schedules')) {
+    queries.push(['jobs', matchAnyId(jobs.scheduleId, ids.get('schedules'))]);
+  }
+  return queries;
+}
+
+/** Returns the queries for the task types and steps of the jobs in `store`. */
+function listStepQueries(store: RecordStore, items: PushItem[]): RecordQuery[] {
+  if (store.jobs.size === 0) return [];
   const loadedJobs = [...store.jobs.values()];
   const taskTypeIds = new Set(loadedJobs.map((job) => job.taskTypeId));
   const versions = new Set(loadedJobs.map((job) => job.taskTypeVersion));
   for (const { row } of items) {
     if ('taskTypeVersion' in row && row.taskTypeVersion !== null) versions.add(row.taskTypeVersion);
   }
-  await loadRecords(change, store, 'task_types', matchAnyId(taskTypes.id, taskTypeIds));
-  await loadRecords(
-    change,
-    store,
-    'step_templates',
-    and(
-      matchAnyId(stepTemplates.taskTypeId, taskTypeIds),
-      inArray(stepTemplates.taskTypeVersion, [...versions]),
-    ),
+  const isUsedStep = and(
+    matchAnyId(stepTemplates.taskTypeId, taskTypeIds),
+    inArray(stepTemplates.taskTypeVersion, [...versions]),
   );
+  return [
+    ['task_types', matchAnyId(taskTypes.id, taskTypeIds)],
+    ['step_templates', isUsedStep],
+  ];
 }
 
 /** Returns every record of the organisation that evaluating `items` can read. */
@@ -65,61 +91,36 @@ export async function loadRecordStore(
   items: PushItem[],
 ): Promise<RecordStore> {
   const store = createRecordStore();
-  const referencedIds = collectReferencedIds(items);
-  referencedIds.add('users', actorId);
-  for (const table of CLIENT_ID_TABLES) {
-    const ids = referencedIds.get(table);
-    if (ids.length > 0)
-      await loadRecords(change, store, table, matchAnyId(RECORD_TABLES[table].id, ids));
-  }
-  await loadJobContents(change, store, items);
-
-  if (items.some((item) => item.table === 'photos' && item.op === 'delete')) {
-    const condition = matchAnyId(RECORD_TABLES.remedial_actions.jobId, store.jobs.keys());
-    await loadRecords(change, store, 'remedial_actions', condition);
-  }
-  if (items.some((item) => item.table === 'users')) {
-    await loadRecords(change, store, 'users', eq(users.role, 'admin'));
-  }
-  if (items.some((item) => item.table === 'task_types')) {
-    const condition = matchAnyId(assetTemplates.taskTypeId, store.task_types.keys());
-    await loadRecords(change, store, 'asset_templates', condition);
-  }
-  if (store.schedules.size > 0) {
-    await loadRecords(change, store, 'jobs', matchAnyId(jobs.scheduleId, store.schedules.keys()));
-  }
+  await Promise.all(
+    listItemQueries(actorId, items).map((query) => loadRecords(change, store, query)),
+  );
+  await Promise.all(
+    listStepQueries(store, items).map((query) => loadRecords(change, store, query)),
+  );
   return store;
 }
 
-/** A target id that exists but is absent from `store` belongs to another organisation. */
 async function selectForeignRecordIds(
-  change: Change,
-  store: RecordStore,
+  { transaction, orgId }: Change,
   items: PushItem[],
 ): Promise<Set<string>> {
-  const targetIds = collectTargetIds(items);
-  const foreignRecordIds = new Set<string>();
-  for (const tableName of CLIENT_ID_TABLES) {
-    const unloadedIds = targetIds.get(tableName).filter((id) => !store[tableName].has(id));
-    if (unloadedIds.length === 0) continue;
-    const table = RECORD_TABLES[tableName];
-    const records = await change.transaction
-      .select({ id: table.id })
-      .from(table)
-      .where(matchAnyId(table.id, unloadedIds));
-    for (const record of records) foreignRecordIds.add(record.id);
-  }
-  return foreignRecordIds;
+  const ids = collectTargetIds(items);
+  const tableNames = CLIENT_ID_TABLES.filter((tableName) => ids.get(tableName).length > 0);
+  const records = await Promise.all(
+    tableNames.map((tableName) => {
+      const table = RECORD_TABLES[tableName];
+      const isForeignTarget = and(matchAnyId(table.id, ids.get(tableName)), ne(table.orgId, orgId));
+      return transaction.select({ id: table.id }).from(table).where(isForeignTarget);
+    }),
+  );
+  return new Set(records.flat().map((record) => record.id));
 }
 
-export async function loadKnownIds(
-  change: Change,
-  store: RecordStore,
-  items: PushItem[],
-): Promise<KnownIds> {
+export async function loadKnownIds(change: Change, items: PushItem[]): Promise<KnownIds> {
   const itemIds = items.map((item) => item.id);
-  return {
-    appliedItemIds: await selectExistingEventIds(change, itemIds),
-    foreignRecordIds: await selectForeignRecordIds(change, store, items),
-  };
+  const [appliedItemIds, foreignRecordIds] = await Promise.all([
+    selectExistingEventIds(change, itemIds),
+    selectForeignRecordIds(change, items),
+  ]);
+  return { appliedItemIds, foreignRecordIds };
 }

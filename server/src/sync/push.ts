@@ -22,8 +22,10 @@ export async function processPush(
   const items = parsedItems.flatMap((parsedItem) => parsedItem.item ?? []);
 
   const { outcome, sends } = await runChangeTransaction(database, orgId, async (change) => {
-    const store = await loadRecordStore(change, user.id, items);
-    const knownIds = await loadKnownIds(change, store, items);
+    const [knownIds, store] = await Promise.all([
+      loadKnownIds(change, items),
+      loadRecordStore(change, user.id, items),
+    ]);
     const actor = store.users.get(user.id);
     if (!actor?.active)
       throw new HttpError('unauthenticated', `User is inactive: userId=${user.id}`);

@@ -5,6 +5,7 @@ import type {
   PushOutcome,
   RecordStore,
   RecordWrite,
+  StoredTable,
 } from '@fieldvouch/domain';
 import { appendAuditEvents } from '../audit/auditEvents';
 import { revokeUserSessions } from '../auth/sessions';
@@ -31,6 +32,14 @@ async function saveDependentRows({ transaction }: Change, { item }: AppliedItem)
   }
 }
 
+async function deleteRecords({ transaction }: Change, deletions: RecordWrite[]): Promise<void> {
+  for (const tableName of new Set(deletions.map((write) => write.table))) {
+    const table = RECORD_TABLES[tableName];
+    const ids = deletions.filter((write) => write.table === tableName).map((write) => write.id);
+    await transaction.delete(table).where(matchAnyId(table.id, ids));
+  }
+}
+
 /** Writes the final state of every changed record in `store`, with one statement per table. */
 export async function savePushOutcome(
   change: Change,
@@ -39,19 +48,17 @@ export async function savePushOutcome(
   outcome: PushOutcome,
 ): Promise<void> {
   const changedIds = collectChangedIds(store, parsedItems, outcome.appliedItems);
-  const deletions = listDeletions(outcome);
 
-  for (const tableName of RECORD_TABLE_NAMES) {
-    const deletedIds = deletions
-      .filter((write) => write.table === tableName)
-      .map((write) => write.id);
-    if (deletedIds.length > 0) {
-      const table = RECORD_TABLES[tableName];
-      await change.transaction.delete(table).where(matchAnyId(table.id, deletedIds));
-    }
-    const records = changedIds.get(tableName).flatMap((id) => store[tableName].get(id) ?? []);
-    await saveRecords(change, tableName, records);
+  function saveChangedRecords(table: StoredTable): Promise<void> {
+    const records = changedIds.get(table).flatMap((id) => store[table].get(id) ?? []);
+    return saveRecords(change, table, records);
   }
+
+  await deleteRecords(change, listDeletions(outcome));
+  // Pipelined statements run in the order of their calls, which the foreign keys require.
+  await Promise.all([
+    ...RECORD_TABLE_NAMES.map(saveChangedRecords),
+    appendAuditEvents(change, outcome.auditEvents),
+  ]);
   for (const appliedItem of outcome.appliedItems) await saveDependentRows(change, appliedItem);
-  await appendAuditEvents(change, outcome.auditEvents);
 }
