@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import { REPOSITORY_ROOT } from './serverProcess';
+import { REPOSITORY_ROOT } from '@fieldvouch/dev-server/serverProcess';
 
 /** Runs `npm run create-organisation` on the database of `server`. Resolves the admin's login. */
 export async function createEmptyOrganisation(server) {

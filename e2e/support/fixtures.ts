@@ -1,24 +1,17 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { createTemporaryDatabase } from '@fieldvouch/dev-server/databases';
+import { REPOSITORY_ROOT, startServerProcess } from '@fieldvouch/dev-server/serverProcess';
+import { createTemporaryStorage } from '@fieldvouch/dev-server/temporaryStorage';
 import { test as baseTest } from '@playwright/test';
 import { fastify } from 'fastify';
-import { REPOSITORY_ROOT, startServerProcess } from './serverProcess';
 
 /** The dev server entry, with its demo organisation, on a database of its own. */
 async function provideServer({}, provide) {
-  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'fieldvouch-e2e-'));
-  const server = await startServerProcess('dev/server/src/main.ts', {
-    DATABASE_URL: databaseUrl,
-    FILE_STORAGE_DIRECTORY: storageDirectory,
-  });
-  await provide({ ...server, databaseUrl });
+  const { variables, deleteStorage } = await createTemporaryStorage();
+  const server = await startServerProcess('dev/server/src/main.ts', variables);
+  await provide({ ...server, databaseUrl: variables.DATABASE_URL });
   await server.stopProcess();
-  await dropDatabase();
-  await rm(storageDirectory, { recursive: true });
+  await deleteStorage();
 }
 
 /** Serves the exported preview as a single-page app. */

@@ -1,6 +1,5 @@
 import {
   addTestUser,
-  createActionItem,
   createCompletionItems,
   createDeleteItem,
   createReturnItem,

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { FONT_PATHS, getPrintableText } from './fonts';
 import { measureTextWidth } from './text';
 import { CONTENT_WIDTH, TEXT_STYLES, TONES } from './theme';

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { createTemporaryDatabase } from '@fieldvouch/dev-server/databases';
+import { createTemporaryStorage } from '@fieldvouch/dev-server/temporaryStorage';
 import { RecordingPushGateway, TEST_PASSWORD, TestClock } from '@fieldvouch/fakes';
 import bcrypt from 'bcryptjs';
 import { afterAll } from 'vitest';
@@ -24,8 +21,8 @@ const TEST_PASSWORD_HASH = bcrypt.hashSync(TEST_PASSWORD, MINIMUM_BCRYPT_COST);
  * dependencies and returns those to replace.
  */
 export async function startTestServer(overrideDependencies = (_defaults) => ({})) {
-  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'fieldvouch-test-'));
+  const { variables, deleteStorage } = await createTemporaryStorage();
+  const { DATABASE_URL: databaseUrl, FILE_STORAGE_DIRECTORY: storageDirectory } = variables;
   const logLines = [];
   const database = connectDatabase(databaseUrl, (error) => logLines.push(error.message));
   await migrateDatabase(database);
@@ -47,8 +44,7 @@ export async function startTestServer(overrideDependencies = (_defaults) => ({})
   afterAll(async () => {
     await app.close();
     await database.$client.end();
-    await dropDatabase();
-    await rm(storageDirectory, { recursive: true });
+    await deleteStorage();
   });
 
   async function handleRequest({ method, url, token, body }) {
