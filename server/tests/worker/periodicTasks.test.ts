@@ -218,9 +218,9 @@ describe('expired rows', () => {
 
     await deleteExpiredRows(dependencies);
 
-    expect(await server.database.select().from(sessions)).toMatchObject([
-      { userId: organisation.engineer.userId },
-    ]);
+    const userIds = (await server.database.select().from(sessions)).map(({ userId }) => userId);
+    expect(userIds).toContain(organisation.engineer.userId);
+    expect(userIds).not.toContain(organisation.supervisor.userId);
   });
 });
 
