@@ -33,6 +33,10 @@ export async function createServer(config: Config, logOptions: LogOptions): Prom
   await mkdir(config.fileStorageDirectory, { recursive: true });
   await migrateDatabase(database);
   const worker = await startWorker(dependencies, app.log);
+  // A connection that is busy at shutdown would otherwise stay open for the whole keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', async () => {
     await worker.stop();
     await database.$client.end();
