@@ -73,7 +73,7 @@ export async function startServerProcess(
     env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: url, ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exitEvent = once(childProcess, 'exit');
+  const closeEvent = once(childProcess, 'close');
   let output = '';
   childProcess.stdout.on('data', (chunk) => (output += chunk));
   await waitUntilHealthy(url, childProcess);
@@ -85,7 +85,7 @@ export async function startServerProcess(
     handleRequest: (request) => sendHttpRequest(url, request),
     async stopProcess(signal = 'SIGTERM') {
       childProcess.kill(signal);
-      const [exitCode] = await exitEvent;
+      const [exitCode] = await closeEvent;
       return exitCode;
     },
   };
