@@ -4,3 +4,10 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // The real component loads its font asynchronously, which updates state outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+// On Android, importing the date picker throws unless its native modules are registered.
+Object.assign(require('react-native').NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
