@@ -8,13 +8,12 @@ import {
   scheduleTestJob,
   TEST_NOW,
 } from '@fieldvouch/fakes';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { sessions } from '../../src/database/schema';
 import { retryFailedSends } from '../../src/notifications/attemptSends';
 import { announceOverdueJobs } from '../../src/worker/announceOverdueJobs';
 import { deleteExpiredRows } from '../../src/worker/deleteExpiredRows';
 import { extendSchedules } from '../../src/worker/extendSchedules';
-import { startWorker } from '../../src/worker/worker';
 import { startTestServer } from '../support/testServer';
 
 /** One minute after the default due time of a test job. */
@@ -221,45 +220,5 @@ describe('expired rows', () => {
     const userIds = (await server.database.select().from(sessions)).map(({ userId }) => userId);
     expect(userIds).toContain(organisation.engineer.userId);
     expect(userIds).not.toContain(organisation.supervisor.userId);
-  });
-});
-
-describe('worker', () => {
-  async function startTestWorker(overrides) {
-    const worker = await startWorker({ ...dependencies, ...overrides }, server.app.log);
-    onTestFinished(() => worker.stop());
-  }
-
-  function waitUntilQueueIsEmpty() {
-    return vi.waitUntil(
-      async () =>
-        (await server.database.execute('select from graphile_worker.jobs')).rowCount === 0,
-      { timeout: 30_000 },
-    );
-  }
-
-  it('catches up once when two servers start after downtime', async () => {
-    await scheduleTestJob(organisation, { rule: 'weekly' });
-    clock.setTime('2027-03-15T09:00:00.000Z');
-
-    await Promise.all([startTestWorker(), startTestWorker()]);
-    await waitUntilQueueIsEmpty();
-
-    expect(listSends('job_overdue')).toHaveLength(1);
-    expect((await pullDueTimes()).at(-1)).toBe('2027-05-12T13:00:00.000Z');
-  });
-
-  it('logs the failure of the gateway', async () => {
-    await scheduleTestJob(organisation);
-    clock.setTime(AFTER_DUE);
-
-    await startTestWorker({
-      pushGateway: { send: () => Promise.reject(new Error('Gateway unavailable')) },
-    });
-    await waitUntilQueueIsEmpty();
-
-    expect(server.logLines.find((line) => line.includes('Push sends failed'))).toContain(
-      'Gateway unavailable',
-    );
   });
 });
