@@ -7,7 +7,7 @@ import type {
   SQLiteRunResult,
   SQLiteStatement,
 } from 'expo-sqlite';
-import type { SqliteDatabase } from './types/serviceAdapters';
+import type { ServiceAdapters } from './types/serviceAdapters';
 
 /**
  * A commit must survive a power loss. `synchronous = full` syncs the write-ahead log on every
@@ -64,8 +64,17 @@ function createFinalisingClient(connection: SQLiteDatabase): SQLiteDatabase {
   return client as SQLiteDatabase;
 }
 
-export async function openDatabase(name: string): Promise<SqliteDatabase> {
-  const connection = await openDatabaseAsync(name);
-  await connection.execAsync(CONNECTION_PRAGMAS);
-  return drizzle(createFinalisingClient(connection), { casing: 'snake_case' });
+/**
+ * Returns a function that opens each file once and keeps its connection. On Android a second open
+ * shares the native handle, which is destroyed when the first connection is garbage-collected.
+ */
+export function createDatabaseOpener(): ServiceAdapters['openDatabase'] {
+  const connections = new Map<string, SQLiteDatabase>();
+
+  return async (name) => {
+    const connection = connections.get(name) ?? (await openDatabaseAsync(name));
+    connections.set(name, connection);
+    connection.execSync(CONNECTION_PRAGMAS);
+    return drizzle(createFinalisingClient(connection), { casing: 'snake_case' });
+  };
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import { camera } from './camera';
 import { requestConfirmation } from './confirmation';
-import { openDatabase } from './database';
+import { createDatabaseOpener } from './database';
 import { DateTimeInput } from './DateTimeInput';
 import { playHaptic } from './haptics';
 import { location } from './location';
@@ -29,7 +29,7 @@ export function createNativeAdapters(apiUrl: string): DeviceAdapters {
     SignaturePad,
     createId: randomUUID,
     openAppSettings: () => void Linking.openSettings(),
-    openDatabase,
+    openDatabase: createDatabaseOpener(),
     playHaptic,
     requestConfirmation,
   };

@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { openDatabase } from '@/adapters/database';
+import { createDatabaseOpener } from '@/adapters/database';
 import { migrateDatabase } from '@/database/migrate';
 import { outbox } from '@/database/schema';
-import { openStatements } from './support/fakeSqliteModule';
+import { NativeDatabase, openStatements } from './support/fakeSqliteModule';
 
 jest.mock('expo', () => ({
   requireNativeModule: () => jest.requireActual('./support/fakeSqliteModule'),
@@ -16,10 +16,11 @@ const notes = sqliteTable('notes', { id: integer().primaryKey(), noteText: text(
 const FIRST_NOTE = { id: 1, noteText: 'Tŷ Gwernlas ≥ 50 °C' };
 const SECOND_NOTE = { id: 2, noteText: null };
 
-let database;
+let openDatabase, database;
 
 beforeEach(async () => {
   openStatements.clear();
+  openDatabase = createDatabaseOpener();
   database = await openDatabase('test.db');
   database.run(sql`create table notes (id integer primary key, note_text text)`);
   database.insert(notes).values([FIRST_NOTE, SECOND_NOTE]).run();
@@ -33,6 +34,28 @@ describe('connection', () => {
     ['busy_timeout', 5000],
   ])('sets pragma %s to %s', (pragmaName, expectedValue) => {
     expect(database.values(sql.raw(`pragma ${pragmaName}`))).toEqual([[expectedValue]]);
+  });
+
+  // Each connection of the fake module has its own empty database.
+  it('is reused when the same file is opened again, as after a second sign-in', async () => {
+    const reopenedDatabase = await openDatabase('test.db');
+
+    expect(reopenedDatabase.select().from(notes).all()).toEqual([FIRST_NOTE, SECOND_NOTE]);
+  });
+
+  it('is not shared with another file', async () => {
+    const otherDatabase = await openDatabase('other.db');
+
+    expect(() => otherDatabase.select().from(notes).all()).toThrow('no such table');
+  });
+
+  it('opens on a second attempt after a failure', async () => {
+    jest.spyOn(NativeDatabase.prototype, 'initAsync').mockRejectedValueOnce(new Error('I/O error'));
+    await expect(openDatabase('other.db')).rejects.toThrow('I/O error');
+
+    const otherDatabase = await openDatabase('other.db');
+
+    expect(otherDatabase.values(sql`select 1`)).toEqual([[1]]);
   });
 
   it("applies the app's migrations", () => {

@@ -14,7 +14,7 @@ export class NativeDatabase {
     this.client = new Database();
   }
 
-  async execAsync(source) {
+  execSync(source) {
     this.client.exec(source);
   }
 
