@@ -22,6 +22,9 @@ import {
   signInToApi,
 } from './support/interactions';
 
+/** A job this far ahead is never due "today" or "tomorrow", overdue, or the subject of a reminder. */
+const START_OFFSET_DAYS = 7;
+
 async function addUser(server, admin, profile) {
   const email = `${profile.role}-${randomUUID()}@example.com`;
   await admin.sendRequest('POST', '/users', {
@@ -72,7 +75,7 @@ test("acceptance check 3 (Repeating schedule): four weekly jobs reach the engine
   openPhone,
 }) => {
   const { supervisor, engineer } = await setUpOrganisation(server);
-  const startDate = addDays(new Date(), 3);
+  const startDate = addDays(new Date(), START_OFFSET_DAYS);
   const supervisorPage = await signInOnNewPhone(openPhone, supervisor);
 
   await openMenuItem(supervisorPage, 'Schedule');
@@ -102,7 +105,8 @@ test('acceptance check 9 (Return and approve): a resubmitted job is approved, wi
 }) => {
   const organisation = await setUpOrganisation(server);
   const { supervisor, engineer, taskType } = organisation;
-  const job = await scheduleTestJob(organisation, { taskType, start: new Date().toISOString() });
+  const start = addDays(new Date(), START_OFFSET_DAYS).toISOString();
+  const job = await scheduleTestJob(organisation, { taskType, start });
   await engineer.pushAcceptedItems(createCompletionItems(job));
 
   const supervisorPage = await signInOnNewPhone(openPhone, supervisor);
@@ -114,7 +118,7 @@ test('acceptance check 9 (Return and approve): a resubmitted job is approved, wi
   await waitUntilJobStatus(supervisor, 'returned');
 
   const engineerPage = await signInOnNewPhone(openPhone, engineer);
-  await pressButton(engineerPage, /Check the lid again/);
+  await engineerPage.getByRole('button').filter({ hasText: 'Check the lid again' }).click();
   await pressButton(engineerPage, 'Reopen');
   await waitUntilJobStatus(supervisor, 'in_progress');
   await pressButton(engineerPage, 'Go to Sign-off');
