@@ -70,17 +70,18 @@ export function saveRecords<Table extends StoredTable>(
   return writeRowsInBulk(change, RECORD_TABLES[tableName], records, 'update');
 }
 
-/** Sets the change number of one record, so that the next pull returns it. */
-export async function touchRecord(
+/** Sets the change number of the records that exist, so that the next pull returns them. */
+export async function touchRecords(
   change: Change,
   tableName: StoredTable,
-  id: string,
+  ids: string[],
 ): Promise<void> {
+  if (ids.length === 0) return;
   const table = RECORD_TABLES[tableName];
   await change.transaction
     .update(table)
     .set({ changeNumber: change.changeNumber })
-    .where(and(eq(table.orgId, change.orgId), eq(table.id, id)));
+    .where(and(eq(table.orgId, change.orgId), matchAnyId(table.id, ids)));
 }
 
 export function selectCertificates(executor: Executor, jobIds: string[]): Promise<Certificate[]> {

@@ -2,7 +2,7 @@ import type { PhotoUploadResponse } from '@fieldvouch/domain';
 import { appendAuditEvents, createServerEvent } from '../audit/auditEvents';
 import type { Session } from '../auth/sessions';
 import { runChangeTransaction } from '../database/changeTransaction';
-import { saveRecords, touchRecord } from '../database/records';
+import { saveRecords, touchRecords } from '../database/records';
 import type { Dependencies } from '../dependencies';
 import { requireOwnPhoto } from './photoAccess';
 import { getPhotoFileKey, requireCompleteJpeg } from './photoFiles';
@@ -23,8 +23,8 @@ export async function storePhoto(
     const remotePath = `/photos/${photo.id}`;
     await fileStore.writeFile(getPhotoFileKey(session.orgId, photo.id), content);
     await saveRecords(change, 'photos', [{ ...photo, remotePath }]);
-    await touchRecord(change, 'jobs', photo.jobId);
-    if (photo.actionId !== null) await touchRecord(change, 'remedial_actions', photo.actionId);
+    await touchRecords(change, 'jobs', [photo.jobId]);
+    if (photo.actionId !== null) await touchRecords(change, 'remedial_actions', [photo.actionId]);
     await appendAuditEvents(change, [
       createServerEvent('uploaded', {
         entity: 'photos',

@@ -49,9 +49,13 @@ export async function savePushOutcome(
 ): Promise<void> {
   const changedIds = collectChangedIds(store, parsedItems, outcome.appliedItems);
 
-  function saveChangedRecords(table: StoredTable): Promise<void> {
-    const records = changedIds.get(table).flatMap((id) => store[table].get(id) ?? []);
-    return saveRecords(change, table, records);
+  async function saveChangedRecords(table: StoredTable): Promise<void> {
+    const ids = changedIds.get(table);
+    const records = ids.flatMap((id) => store[table].get(id) ?? []);
+    // The targets of malformed items are not loaded.
+    const unloadedIds = ids.filter((id) => !store[table].has(id));
+    await saveRecords(change, table, records);
+    await touchRecords(change, table, unloadedIds);
   }
 
   await deleteRecords(change, listDeletions(outcome));
