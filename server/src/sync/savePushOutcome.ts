@@ -11,7 +11,7 @@ import { appendAuditEvents } from '../audit/auditEvents';
 import { revokeUserSessions } from '../auth/sessions';
 import type { Change } from '../database/changeTransaction';
 import { matchAnyId } from '../database/conditions';
-import { RECORD_TABLE_NAMES, RECORD_TABLES, saveRecords } from '../database/records';
+import { RECORD_TABLE_NAMES, RECORD_TABLES, saveRecords, touchRecords } from '../database/records';
 import { taskTypeVersions } from '../database/schema';
 
 export function listDeletions(outcome: PushOutcome): RecordWrite[] {
