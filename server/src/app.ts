@@ -15,6 +15,7 @@ import { registerJobRoutes } from './jobs/routes';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerPhotoRoutes } from './photos/routes';
 import { registerPortal } from './portal/routes';
+import { registerReportRoutes } from './reports/routes';
 import { registerSetupRoutes } from './setup/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -30,6 +31,7 @@ async function registerAuthenticatedRoutes(app: App, dependencies: Dependencies)
   registerJobRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);
   await registerPhotoRoutes(app, dependencies);
+  registerReportRoutes(app, dependencies);
   registerSessionRoutes(app, dependencies);
   registerSetupRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);

@@ -8,6 +8,7 @@ import { HttpError } from '../http/errors';
 import { idParamsSchema } from '../http/params';
 import { requireReadableJob } from '../jobs/jobAccess';
 import { getPortalLink, replacePortalLink } from '../portal/customers';
+import { createTaskQueue } from '../taskQueue';
 import { sendCertificateFile } from './certificateFiles';
 import { publishJob } from './publishJob';
 
@@ -32,15 +33,11 @@ export function registerCertificateRoutes(app: App, dependencies: Dependencies):
   const { database, fileStore } = dependencies;
   const options = { schema: { params: idParamsSchema } };
   // One publication at a time bounds memory, and no two in this process render the same number.
-  let publicationQueue: Promise<unknown> = Promise.resolve();
+  const enqueuePublication = createTaskQueue();
 
   app.post('/jobs/:id/publish', options, async (request) => {
     const session = requireRole(request, 'supervisor');
-    const publication = publicationQueue.then(() =>
-      publishJob(dependencies, session, request.params.id),
-    );
-    publicationQueue = Promise.allSettled([publication]);
-    return publication;
+    return enqueuePublication(() => publishJob(dependencies, session, request.params.id));
   });
 
   app.get('/certificates/:id/pdf', options, async (request, reply) => {

@@ -4,6 +4,7 @@ import { COLORS, CONTENT_WIDTH, PAGE_MARGIN, PAGE_WIDTH, TEXT_STYLES } from './t
 const LETTERHEAD_PADDING = 30;
 const REFERENCE_WIDTH = 210;
 const FIGURE_HEIGHT = 48;
+const FIGURE_BASIS_HEIGHT = 12;
 const FIGURE_GAP = 8;
 const FIGURE_PADDING = 10;
 
@@ -44,17 +45,22 @@ export function drawLetterhead(
   });
 }
 
-/** Draws one row of equal tiles. Each label and value must fit on one line. */
-export function drawFigures(document: PDFKit.PDFDocument, figures: LabelledValue[]): void {
-  reserveHeight(document, FIGURE_HEIGHT);
+/** Draws one row of equal tiles. Each label, value and basis must fit on one line. */
+export function drawFigures(
+  document: PDFKit.PDFDocument,
+  figures: (LabelledValue & { basis?: string })[],
+): void {
+  const height = FIGURE_HEIGHT + (figures.some(({ basis }) => basis) ? FIGURE_BASIS_HEIGHT : 0);
+  reserveHeight(document, height);
   const top = document.y;
   const width = (CONTENT_WIDTH + FIGURE_GAP) / figures.length - FIGURE_GAP;
-  figures.forEach(({ label, value }, index) => {
+  figures.forEach(({ label, value, basis }, index) => {
     const left = PAGE_MARGIN + index * (width + FIGURE_GAP);
-    const options = { x: left + FIGURE_PADDING, width: width - 2 * FIGURE_PADDING };
-    document.rect(left, top, width, FIGURE_HEIGHT).fill(COLORS.panel);
+    const options = { x: left + FIGURE_PADDING, width: width - FIGURE_PADDING };
+    document.rect(left, top, width, height).fill(COLORS.panel);
     drawText(document, label, TEXT_STYLES.caption, { ...options, y: top + FIGURE_PADDING });
     drawText(document, value, TEXT_STYLES.figure, { ...options, y: document.y + 2 });
+    if (basis) drawText(document, basis, TEXT_STYLES.caption, { ...options, y: document.y + 2 });
   });
-  document.y = top + FIGURE_HEIGHT;
+  document.y = top + height;
 }

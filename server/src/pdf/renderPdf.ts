@@ -15,26 +15,41 @@ export interface PdfMetadata {
   createdAt: Date;
   /** Printed on every page beside the page number, and truncated to one line. */
   footerText: string;
+  /**
+   * "Page 2 of 9" keeps every page in memory until the end, at about 1 MB for a page of table. With
+   * "Page 2", each page is written as the next starts, and `drawText` must not span two pages.
+   */
+  hasPageTotal: boolean;
 }
 
-function drawFooters(document: PDFKit.PDFDocument, footerText: string): void {
+function drawFooter(document: PDFKit.PDFDocument, footerText: string, pageLabel: string): void {
+  const top = document.page.height - FOOTER_OFFSET;
+  // Without `height`, text in the bottom margin starts a new page.
+  const options = { y: top + 7, height: 12 };
+  document.rect(PAGE_MARGIN, top, CONTENT_WIDTH, 0.5).fill(COLORS.border);
+  drawText(document, collapseWhitespace(footerText), TEXT_STYLES.caption, {
+    ...options,
+    width: CONTENT_WIDTH - PAGE_NUMBER_WIDTH,
+    ellipsis: true,
+  });
+  drawText(document, pageLabel, TEXT_STYLES.caption, { ...options, align: 'right' });
+}
+
+function drawFootersOnBufferedPages(document: PDFKit.PDFDocument, footerText: string): void {
   const pageCount = document.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     document.switchToPage(pageIndex);
-    const top = document.page.height - FOOTER_OFFSET;
-    // Without `height`, text in the bottom margin starts a new page.
-    const options = { y: top + 7, height: 12 };
-    document.rect(PAGE_MARGIN, top, CONTENT_WIDTH, 0.5).fill(COLORS.border);
-    drawText(document, collapseWhitespace(footerText), TEXT_STYLES.caption, {
-      ...options,
-      width: CONTENT_WIDTH - PAGE_NUMBER_WIDTH,
-      ellipsis: true,
-    });
-    drawText(document, `Page ${pageIndex + 1} of ${pageCount}`, TEXT_STYLES.caption, {
-      ...options,
-      align: 'right',
-    });
+    drawFooter(document, footerText, `Page ${pageIndex + 1} of ${pageCount}`);
   }
+}
+
+function drawFootersOnNewPages(document: PDFKit.PDFDocument, footerText: string): void {
+  let pageNumber = 0;
+  document.on('pageAdded', () => {
+    pageNumber += 1;
+    drawFooter(document, footerText, `Page ${pageNumber}`);
+    document.y = PAGE_MARGIN;
+  });
 }
 
 /**
@@ -43,22 +58,25 @@ function drawFooters(document: PDFKit.PDFDocument, footerText: string): void {
  * to the reader.
  */
 export async function* renderPdf(
-  { title, author, createdAt, footerText }: PdfMetadata,
+  { title, author, createdAt, footerText, hasPageTotal }: PdfMetadata,
   drawContent: (document: PDFKit.PDFDocument) => Promise<void>,
 ): AsyncGenerator<Buffer> {
   const document = new PDFDocument({
     size: 'A4',
     margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: BOTTOM_MARGIN, left: PAGE_MARGIN },
     font: FONT_PATHS.regular,
-    bufferPages: true,
+    autoFirstPage: false,
+    bufferPages: hasPageTotal,
     lang: 'en-GB',
     displayTitle: true,
     info: { Title: title, Author: author, Creator: 'Fieldvouch', CreationDate: createdAt },
   });
 
   async function drawDocument(): Promise<void> {
+    if (!hasPageTotal) drawFootersOnNewPages(document, footerText);
+    document.addPage();
     await drawContent(document);
-    drawFooters(document, footerText);
+    if (hasPageTotal) drawFootersOnBufferedPages(document, footerText);
     document.end();
   }
 

@@ -43,7 +43,7 @@ function startTable(
 export async function drawTable(
   document: PDFKit.PDFDocument,
   columns: Column[],
-  rows: Row[],
+  rows: Iterable<Row>,
 ): Promise<void> {
   const totalWeight = columns.reduce((sum, column) => sum + column.widthWeight, 0);
   const columnWidths = columns.map((column) => (CONTENT_WIDTH * column.widthWeight) / totalWeight);

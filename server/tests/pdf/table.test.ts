@@ -5,7 +5,13 @@ import { renderPdf } from '../../src/pdf/renderPdf';
 import { drawTable } from '../../src/pdf/table';
 import { readPdfPages } from '../support/pdfText';
 
-const METADATA = { title: 'Title', author: 'Author', createdAt: new Date(0), footerText: 'Footer' };
+const METADATA = {
+  title: 'Title',
+  author: 'Author',
+  createdAt: new Date(0),
+  footerText: 'Footer',
+  hasPageTotal: true,
+};
 const COLUMNS = [
   { label: 'Left', widthWeight: 1 },
   { label: 'Right', widthWeight: 3 },

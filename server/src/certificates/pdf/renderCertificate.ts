@@ -17,6 +17,7 @@ export function renderCertificate(
     author: organisation.name,
     createdAt: new Date(publishedAt),
     footerText: `${number} · ${VERDICT_APPEARANCES[outcome.verdict].label} · ${site.name}`,
+    hasPageTotal: true,
   };
   return renderPdf(metadata, async (document) => {
     await drawFirstPage(document, draft);

@@ -251,6 +251,13 @@ CREATE TABLE "push_registrations" (
 	"registered_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "report_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"base_name" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "asset_templates" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,

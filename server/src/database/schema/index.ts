@@ -4,4 +4,5 @@ export * from './certificates';
 export * from './jobRows';
 export * from './jobs';
 export * from './notifications';
+export * from './reports';
 export * from './setup';
