@@ -19,6 +19,8 @@ export function createPermissionAdapter(
       return mayPrompt && !wasRefused ? 'undetermined' : 'denied';
     },
     async requestPermission() {
+      // On Android a request pauses the app even when it shows no prompt, which starts a sync.
+      if ((await getResponse()).granted) return 'granted';
       const { granted } = await requestResponse();
       wasRefused = !granted;
       return granted ? 'granted' : 'denied';

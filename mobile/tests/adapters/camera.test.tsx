@@ -19,6 +19,7 @@ describe('camera permission', () => {
   });
 
   it('is requested from expo-camera', async () => {
+    Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
     Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 
     expect(await camera.requestPermission()).toBe('denied');

@@ -38,6 +38,12 @@ describe('location', () => {
     expect(await location.getCurrentFix()).toBeNull();
   });
 
+  it('rejects when the system cannot find the position', async () => {
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location is unavailable'));
+
+    await expect(location.getCurrentFix()).rejects.toThrow('Location is unavailable');
+  });
+
   it('discards a current position from a mock location app', async () => {
     Location.getCurrentPositionAsync.mockResolvedValue({ ...position, mocked: true });
 
@@ -67,6 +73,7 @@ describe('location', () => {
   });
 
   it('requests the foreground permission', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue(REQUESTABLE_RESPONSE);
     Location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED_RESPONSE);
 
     expect(await location.requestPermission()).toBe('granted');
@@ -93,6 +100,16 @@ describe('createPermissionAdapter', () => {
     await adapter.requestPermission();
 
     expect(await adapter.getPermission()).toBe('denied');
+  });
+
+  it('makes no request for a permission that is already granted', async () => {
+    const requestResponse = jest.fn();
+    getResponse.mockResolvedValue(GRANTED_RESPONSE);
+
+    const status = await createPermissionAdapter(getResponse, requestResponse).requestPermission();
+
+    expect(status).toBe('granted');
+    expect(requestResponse).not.toHaveBeenCalled();
   });
 
   it('is granted once the user allows a refused permission in Settings', async () => {
