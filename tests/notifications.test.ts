@@ -17,7 +17,9 @@ import { pushRegistrations } from '../server/src/database/schema';
 import { PollingPushGateway } from '../server/src/notifications/PollingPushGateway';
 import { announceOverdueJobs } from '../server/src/worker/announceOverdueJobs';
 import { startTestServer } from '../server/tests/support/testServer';
+import { runBackgroundSync } from '@/config/backgroundSync';
 import { recordChanges } from '@/services/sync/recordChanges';
+import { createSessionStore } from '@/stores/sessionStore';
 
 const JOB_NAME = 'Water check at Riverside Court';
 
@@ -133,6 +135,19 @@ describe('a push message', () => {
     expect(await receiveNotifications()).toMatchObject([
       { title: 'New action', body: 'Refit lid (Riverside Court)', path: `/actions/${item.row.id}` },
     ]);
+  });
+
+  it('is shown once when the app opens during a background sync', async () => {
+    await scheduleTestJob(organisation);
+    const sessionStore = createSessionStore(phone);
+    const backgroundSync = runBackgroundSync({ sessionStore });
+
+    await sessionStore.getState().restoreSession();
+    const { syncEngine, notificationEngine } = sessionStore.getState().session;
+    await Promise.all([syncEngine.syncRecords(), backgroundSync]);
+    await notificationEngine.waitUntilIdle();
+
+    expect(notifications.listDelivered()).toMatchObject([{ title: 'New job' }]);
   });
 
   it('is not shown again when a change of team restarts the pull', async () => {

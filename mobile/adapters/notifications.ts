@@ -127,6 +127,7 @@ export function createNotificationsAdapter(): NotificationsAdapter {
         trigger: { channelId: UPDATE_CHANNEL_ID },
       });
     },
+    dismissNotification: (identifier) => Notifications.dismissNotificationAsync(identifier),
     async clearNotifications() {
       Notifications.clearLastNotificationResponse();
       await Notifications.cancelAllScheduledNotificationsAsync();

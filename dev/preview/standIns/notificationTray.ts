@@ -14,6 +14,7 @@ const NOTIFICATION_HTML = `<!doctype html>
 
 export interface NotificationTray {
   addNotification(notification: LocalNotification, onTap: () => void): void;
+  removeNotification(identifier: string): void;
   clearTray(): void;
 }
 
@@ -24,8 +25,9 @@ export function createNotificationTray(): NotificationTray {
   Object.assign(document.body.style, { display: 'flex', flexDirection: 'column' });
 
   return {
-    addNotification({ title, body }, onTap) {
+    addNotification({ identifier, title, body }, onTap) {
       const frame = document.createElement('iframe');
+      frame.id = identifier;
       frame.title = 'Notification';
       frame.srcdoc = NOTIFICATION_HTML;
       frame.style.cssText = 'display: block; width: 100%; height: 0; border: 0';
@@ -41,6 +43,7 @@ export function createNotificationTray(): NotificationTray {
       tray.prepend(frame);
       tray.children[MAX_NOTIFICATION_COUNT]?.remove();
     },
+    removeNotification: (identifier) => tray.children.namedItem(identifier)?.remove(),
     clearTray: () => tray.replaceChildren(),
   };
 }

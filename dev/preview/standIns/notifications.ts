@@ -36,6 +36,7 @@ export function createNotificationsStandIn(): NotificationsAdapter {
     scheduleReminder: async (reminder) => void pendingReminders.set(reminder.identifier, reminder),
     cancelReminder: async (identifier) => void pendingReminders.delete(identifier),
     showNotification: async (notification) => deliverNotification(notification),
+    dismissNotification: async (identifier) => tray.removeNotification(identifier),
     async clearNotifications() {
       pendingReminders.clear();
       tray.clearTray();

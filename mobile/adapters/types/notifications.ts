@@ -26,6 +26,8 @@ export interface NotificationsAdapter extends PermissionAdapter {
   scheduleReminder(reminder: Reminder): Promise<void>;
   cancelReminder(identifier: string): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Removes a delivered notification. Does nothing when there is none. */
+  dismissNotification(identifier: string): Promise<void>;
   /** Removes every pending and delivered notification, and a tap that no listener has received. */
   clearNotifications(): Promise<void>;
   /** Reports each tap once, including one made before the call. Returns the unsubscribe function. */

@@ -8,6 +8,7 @@ import type { Signal } from '../signal';
 import type { SyncEngine } from '../sync/syncEngine';
 import { registerInstallation } from './installation';
 import { showNewPushMessages } from './pushMessages';
+import { dismissSignInNotification, showSignInNotification } from './signInNotification';
 
 /** The tables that decide reminders. Saving an answer, a check or a photo starts no work here. */
 const REMINDER_TABLES: PushTable[] = ['jobs', 'remedial_actions', 'sites', 'task_types'];
@@ -24,7 +25,7 @@ export interface NotificationEngine {
   rescheduleReminders(): Promise<void>;
   /** Resolves once the work that has been requested so far is finished. */
   waitUntilIdle(): Promise<void>;
-  /** Resolves once the engine can add no further notification. It removes none. */
+  /** Resolves once the engine can add no further reminder or message. It removes none. */
   stopUpdates(): Promise<void>;
   /** Returns null until the first reconciliation ends. */
   getReminderStatus(): ReminderStatus | null;
@@ -72,8 +73,12 @@ export function startNotificationEngine(
     );
   });
 
+  function trackWork(work: Promise<void>): void {
+    requestedWork = Promise.all([requestedWork, work]).then(() => undefined);
+  }
+
   function requestWork(task: () => Promise<void>): Promise<void> {
-    if (!isStopped) requestedWork = Promise.all([requestedWork, task()]).then(() => undefined);
+    if (!isStopped) trackWork(task());
     return requestedWork;
   }
 
@@ -87,6 +92,10 @@ export function startNotificationEngine(
     void requestWork(showMessages);
     void registerOnce();
   });
+  // The same signal stops the engine, so this must not go through requestWork.
+  context.signals.sessionExpired.subscribe(() => trackWork(showSignInNotification(context)));
+
+  void requestWork(() => dismissSignInNotification(context));
   void requestWork(updateReminders);
 
   return {

@@ -22,6 +22,7 @@ jest.mock('expo-notifications', () => {
     cancelScheduledNotificationAsync: jest.fn(async () => undefined),
     clearLastNotificationResponse: jest.fn(),
     dismissAllNotificationsAsync: jest.fn(async () => undefined),
+    dismissNotificationAsync: jest.fn(async () => undefined),
     getAllScheduledNotificationsAsync: jest.fn(async () => []),
     getLastNotificationResponse: jest.fn(() => null),
     getNotificationChannelAsync: jest.fn(async () => null),
@@ -159,6 +160,18 @@ describe('requests', () => {
     Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([{ identifier: 'a' }]);
 
     expect(await adapter.listPendingIdentifiers()).toEqual(['a']);
+  });
+
+  it('are cancelled by identifier', async () => {
+    await adapter.cancelReminder('a');
+
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('a');
+  });
+
+  it('are dismissed by identifier after delivery', async () => {
+    await adapter.dismissNotification('a');
+
+    expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('a');
   });
 
   it('are shown with a banner and a sound in the foreground', async () => {

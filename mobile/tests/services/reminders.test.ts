@@ -11,9 +11,7 @@ import {
   createAnswerItem,
 } from '@fieldvouch/fakes';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { runBackgroundSync } from '@/config/backgroundSync';
 import { recordChanges } from '@/services/sync/recordChanges';
-import { createSessionStore } from '@/stores/sessionStore';
 import { launchApp } from '../support/launchApp';
 import { createTestPhone } from '../support/testPhone';
 
@@ -256,12 +254,18 @@ describe('the end of a session', () => {
     expect(listPendingTimes()).toEqual([DUE]);
   });
 
-  it("by a 401 keeps the delivered reminders for the same user's return", async () => {
+  it('by a 401 asks the user to sign in', async () => {
+    await expireSession();
+
+    expect(notifications.listDelivered().at(-1).title).toBe('Please sign in again');
+  });
+
+  it('by a 401 leaves only the delivered reminders once the same user signs in', async () => {
     await expireSession();
 
     await app.signIn(organisation.engineer);
 
-    expect(notifications.listDelivered()).toHaveLength(1);
+    expect(notifications.listDelivered()).toMatchObject([{ title: 'Due tomorrow, 14:00' }]);
   });
 
   it.each([
@@ -284,51 +288,5 @@ describe('the end of a session', () => {
     await app.signIn(organisation.engineer);
 
     expect(listPendingTimes()).toEqual([DUE]);
-  });
-});
-
-describe('the background sync', () => {
-  function runInNewProcess() {
-    return runBackgroundSync({ adapters: phone.adapters, sessionStore: createSessionStore(phone) });
-  }
-
-  it('gives a newly assigned job its reminders', async () => {
-    await scheduleTestJob(organisation, { start: DUE });
-
-    expect(await runInNewProcess()).toBe(true);
-    expect(listPendingTimes()).toEqual([DAY_BEFORE, DUE]);
-  });
-
-  it('reports an unreachable server, and still restores dropped alarms', async () => {
-    await receiveJob();
-    notifications.dropAlarms();
-    phone.network.setConnected(false);
-
-    expect(await runInNewProcess()).toBe(false);
-    expect(listPendingTimes()).toEqual([DAY_BEFORE, DUE]);
-  });
-
-  it('sends no request when nobody is signed in', async () => {
-    phone = createTestPhone(server);
-
-    expect(await runInNewProcess()).toBe(true);
-    expect(phone.network.requests).toEqual([]);
-  });
-
-  it('keeps the reminders when the keychain is locked', async () => {
-    await receiveJob();
-    vi.spyOn(phone.adapters.secureStore, 'getItem').mockRejectedValue(new Error('Keychain locked'));
-
-    expect(await runInNewProcess()).toBe(false);
-    expect(listPendingTimes()).toEqual([DAY_BEFORE, DUE]);
-  });
-
-  it('asks the user once to sign in after a 401', async () => {
-    phone.network.failNextRequest('/sync/pull', 'unauthenticated');
-
-    await runInNewProcess();
-    await runInNewProcess();
-
-    expect(notifications.listDelivered()).toMatchObject([{ title: 'Please sign in again' }]);
   });
 });

@@ -30,6 +30,11 @@ export function createFakeNotifications(clock) {
     },
     cancelReminder: async (identifier) => void requests.delete(identifier),
     showNotification: async (notification) => void deliveredNotifications.push(notification),
+    async dismissNotification(identifier) {
+      deliveredNotifications = deliveredNotifications.filter(
+        (notification) => notification.identifier !== identifier,
+      );
+    },
     async clearNotifications() {
       requests.clear();
       deliveredNotifications = [];
