@@ -1,8 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList } from 'react-native';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { listAssetFindings, selectStepFindings } from '@/services/review/findings';
-import type { StepFinding } from '@/services/review/findings';
 import type { JobReview } from '@/services/review/jobReview';
 import { ActionCard } from '../actions/ActionCard';
 import { useCardListProps } from '../layout/CardList';
@@ -11,7 +8,7 @@ import { StepAnswerCard } from '../steps/StepAnswerCard';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { AssetResultCard } from './AssetResultCard';
-import { AssetFindingCard, StepFindingCard } from './FindingCards';
+import { FindingCard } from './FindingCard';
 import { ReviewSummary } from './ReviewSummary';
 import { SignatureCard } from './SignatureCard';
 import { VisitCard } from './VisitCard';
@@ -22,20 +19,13 @@ interface CardSection {
   data: ReactElement[];
 }
 
-function createSections(review: JobReview, stepFindings: StepFinding[]): CardSection[] {
-  const { outcomes, jobAssets, photos, actions, signatures } = review;
+function createSections(review: JobReview): CardSection[] {
+  const { findings, outcomes, jobAssets, photos, actions, signatures } = review;
   const actionPhotos = photos.filter((photo) => photo.actionId !== null);
   return [
     {
       key: 'Failures and high risks',
-      data: [
-        ...stepFindings.map((finding) => (
-          <StepFindingCard key={finding.stepNumber} finding={finding} />
-        )),
-        ...listAssetFindings(review).map((finding) => (
-          <AssetFindingCard key={finding.asset.id} finding={finding} />
-        )),
-      ],
+      data: findings.map((finding) => <FindingCard key={finding.id} finding={finding} />),
     },
     { key: 'Visit', data: [<VisitCard key="visit" review={review} />] },
     {
@@ -78,11 +68,10 @@ function createSections(review: JobReview, stepFindings: StepFinding[]): CardSec
 
 export function JobReviewList({ review }: { review: JobReview }): ReactNode {
   const listProps = useCardListProps();
-  const stepFindings = useLiveQuery(selectStepFindings, review);
   return (
     <SectionList
       {...listProps}
-      sections={createSections(review, stepFindings).filter(({ data }) => data.length > 0)}
+      sections={createSections(review).filter(({ data }) => data.length > 0)}
       stickySectionHeadersEnabled={false}
       renderItem={({ item }) => item}
       renderSectionHeader={({ section }) => (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { formatRelativeDateTime } from '@/services/dateFormats';
-import { describePhotoProgress } from '@/services/review/findings';
+import { describePhotoProgress } from '@/services/review/photoProgress';
 import { findJobReview } from '@/services/review/jobReview';
 import type { QueuedJob } from '@/services/review/reviewQueue';
 import { JobStatusPill } from '../jobs/JobStatusPill';

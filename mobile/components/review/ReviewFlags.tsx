@@ -1,7 +1,5 @@
 import { countReadingsNotTaken, formatCount, formatPercentage } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { listAssetFindings, selectStepFindings } from '@/services/review/findings';
 import type { JobReview } from '@/services/review/jobReview';
 import { JobStatusPill } from '../jobs/JobStatusPill';
 import { STEP_RESULT_APPEARANCES } from '../jobs/ResultPills';
@@ -11,10 +9,10 @@ import { WrapRow } from '../ui/WrapRow';
 
 /** The job's status and score, and a pill for each thing that a reviewer should look into. */
 export function ReviewFlags({ review }: { review: JobReview }): ReactNode {
-  const { job, outcomes } = review;
-  const highestRiskLevel = useLiveQuery(selectStepFindings, review)[0]?.riskLevel;
+  const { job, outcomes, findings } = review;
+  const highestRiskLevel = findings[0]?.riskLevel;
   const failedStepCount = outcomes.filter(({ result }) => result === 'fail').length;
-  const assetFindingCount = listAssetFindings(review).length;
+  const assetFindingCount = findings.filter(({ kind }) => kind === 'asset').length;
   const notTakenCount = countReadingsNotTaken(outcomes);
 
   return (

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useJobAuditEvents } from '@/hooks/useJobAuditEvents';
 import { useSession } from '@/hooks/useSession';
-import { describePhotoProgress } from '@/services/review/findings';
+import { describePhotoProgress } from '@/services/review/photoProgress';
 import type { JobReview } from '@/services/review/jobReview';
 import { CertificateCard } from '../certificates/CertificateCard';
 import { RowSyncBanner } from '../layout/RowSyncBanner';

@@ -14,10 +14,8 @@ export function VisitCard({ review: { job, site } }: { review: JobReview }): Rea
   const approverName = useLiveQuery(getUserName, job.approvedBy);
   return (
     <Card>
-      <IconText icon="business-outline">
-        {site.customerName}
-        {site.address !== null && `, ${site.address}`}
-      </IconText>
+      <IconText icon="business-outline">{site.customerName}</IconText>
+      {site.address !== null && <IconText icon="map-outline">{site.address}</IconText>}
       <IconText icon="person-outline">Assigned to {assigneeName}</IconText>
       <IconText icon="time-outline">Due {formatDateTime(job.due)}</IconText>
       {job.startedAt !== null && (

@@ -1,52 +1,118 @@
-import { formatCount, requiresAction } from '@fieldvouch/domain';
-import type { Asset, AssetCheck, Photo, RiskLevel, StepOutcome } from '@fieldvouch/domain';
-import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
-import { selectRecords } from '@/database/records';
-import type { JobReview } from './jobReview';
+import type {
+  Asset,
+  AssetCheck,
+  RemedialAction,
+  RiskLevel,
+  StepAnswer,
+  StepOutcome,
+} from '@fieldvouch/domain';
+import type { JobAsset } from '../assets/jobAssets';
 
-export interface StepFinding {
-  outcome: StepOutcome;
+interface BaseFinding {
+  id: string;
+  isFailed: boolean;
+  /** The highest of the answer's risk level and those of the open `actions`. */
+  riskLevel: RiskLevel | null;
+  actions: RemedialAction[];
+}
+
+export interface StepFinding extends BaseFinding, StepOutcome {
+  kind: 'step';
+  answer: StepAnswer;
   /** Starts at 1. */
   stepNumber: number;
-  riskLevel: RiskLevel | null;
-  hasAction: boolean;
 }
 
-export interface AssetFinding {
+export interface AssetFinding extends BaseFinding {
+  kind: 'asset';
   asset: Asset;
   check: AssetCheck;
-  hasAction: boolean;
 }
 
-/** Returns the failed and high-risk steps, highest risk first and then in step order. */
-export function selectStepFindings(database: SqliteDatabase, review: JobReview): StepFinding[] {
-  const riskLevels = selectRecords(database, 'risk_levels');
-  return review.outcomes
-    .map((outcome, index) => ({
-      outcome,
+/** An action that belongs to none of the job's answers or asset checks. */
+export interface HazardFinding extends BaseFinding {
+  kind: 'hazard';
+  description: string;
+}
+
+export type Finding = StepFinding | AssetFinding | HazardFinding;
+
+interface JobResults {
+  outcomes: StepOutcome[];
+  jobAssets: JobAsset[];
+  actions: RemedialAction[];
+}
+
+/** Sorts the levels that trigger an action first, then by descending score, and null last. */
+function compareRiskLevels(left: RiskLevel | null, right: RiskLevel | null): number {
+  return (
+    Number(right?.triggersAction ?? false) - Number(left?.triggersAction ?? false) ||
+    (right?.score ?? 0) - (left?.score ?? 0)
+  );
+}
+
+function findHighestRiskLevel(
+  riskLevels: RiskLevel[],
+  actions: RemedialAction[],
+  answer?: StepAnswer,
+): RiskLevel | null {
+  const openActions = actions.filter(({ status }) => status === 'open');
+  const riskLevelIds = [answer?.riskLevelId, ...openActions.map(({ riskLevelId }) => riskLevelId)];
+  const usedLevels = riskLevels.filter(({ id }) => riskLevelIds.includes(id));
+  return usedLevels.sort(compareRiskLevels)[0] ?? null;
+}
+
+function assessSteps(results: JobResults, riskLevels: RiskLevel[]): StepFinding[] {
+  return results.outcomes.flatMap(({ answer, ...outcome }, index) => {
+    if (answer === null) return [];
+    const actions = results.actions.filter(({ stepAnswerId }) => stepAnswerId === answer.id);
+    return {
+      ...outcome,
+      kind: 'step',
+      id: answer.id,
+      isFailed: outcome.result === 'fail',
+      riskLevel: findHighestRiskLevel(riskLevels, actions, answer),
+      actions,
+      answer,
       stepNumber: index + 1,
-      riskLevel: riskLevels.find(({ id }) => id === outcome.answer?.riskLevelId) ?? null,
-      hasAction: review.actions.some((action) => action.stepAnswerId === outcome.answer?.id),
-    }))
-    .filter(({ outcome, riskLevel }) => requiresAction(outcome.result, riskLevel))
-    .sort((left, right) => (right.riskLevel?.score ?? 0) - (left.riskLevel?.score ?? 0));
-}
-
-/** Returns the missing and defective assets. */
-export function listAssetFindings({ jobAssets, actions }: JobReview): AssetFinding[] {
-  return jobAssets.flatMap(({ asset, check }) => {
-    if (check === null || check.result === 'checked') return [];
-    return { asset, check, hasAction: actions.some((action) => action.assetId === asset.id) };
+    };
   });
 }
 
-/**
- * Returns "4 of 20 photos received" for the photos of a job's steps and assets, or null when the
- * server has every file.
- */
-export function describePhotoProgress(photos: Photo[]): string | null {
-  const jobPhotos = photos.filter((photo) => photo.actionId === null);
-  const receivedCount = jobPhotos.filter((photo) => photo.remotePath !== null).length;
-  if (receivedCount === jobPhotos.length) return null;
-  return `${receivedCount} of ${formatCount(jobPhotos.length, 'photo')} received`;
+function assessAssets(results: JobResults, riskLevels: RiskLevel[]): AssetFinding[] {
+  return results.jobAssets.flatMap(({ asset, check }) => {
+    if (check === null) return [];
+    const actions = results.actions.filter(({ assetId }) => assetId === asset.id);
+    return {
+      kind: 'asset',
+      id: check.id,
+      isFailed: check.result !== 'checked',
+      riskLevel: findHighestRiskLevel(riskLevels, actions),
+      actions,
+      asset,
+      check,
+    };
+  });
+}
+
+function assessHazard(action: RemedialAction, riskLevels: RiskLevel[]): HazardFinding {
+  return {
+    kind: 'hazard',
+    id: action.id,
+    isFailed: false,
+    riskLevel: findHighestRiskLevel(riskLevels, [action]),
+    actions: [action],
+    description: action.description,
+  };
+}
+
+/** Returns the steps, assets and hazards that failed or have a high risk, highest risk first. */
+export function listFindings(results: JobResults, riskLevels: RiskLevel[]): Finding[] {
+  const subjects = [...assessSteps(results, riskLevels), ...assessAssets(results, riskLevels)];
+  const hazards = results.actions
+    .filter((action) => !subjects.some(({ actions }) => actions.includes(action)))
+    .map((action) => assessHazard(action, riskLevels));
+  return [...subjects, ...hazards]
+    .filter(({ isFailed, riskLevel }) => isFailed || riskLevel?.triggersAction)
+    .sort((left, right) => compareRiskLevels(left.riskLevel, right.riskLevel));
 }

@@ -1,35 +1,36 @@
 import { evaluateSteps, jobResponseSchema } from '@fieldvouch/domain';
 import type { Certificate, PulledRows } from '@fieldvouch/domain';
-import { eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
-import { findJobDetails } from '@/database/queries/jobs';
+import { findJobCertificate, findJobDetails } from '@/database/queries/jobs';
 import type { JobDetails } from '@/database/queries/jobs';
 import { compareNames, selectSteps } from '@/database/queries/setup';
 import { getRecord, selectRecords } from '@/database/records';
-import { certificates } from '@/database/schema';
 import { selectJobAssets } from '../assets/jobAssets';
 import type { JobAsset } from '../assets/jobAssets';
 import type { ServiceContext } from '../context';
+import { listFindings } from './findings';
+import type { Finding } from './findings';
 
 /** Everything that a supervisor reads about one job, from the phone or from the server. */
 export interface JobReview extends JobDetails {
   jobAssets: JobAsset[];
   certificate: Certificate | null;
+  findings: Finding[];
+}
+
+function addFindings(database: SqliteDatabase, review: Omit<JobReview, 'findings'>): JobReview {
+  return { ...review, findings: listFindings(review, selectRecords(database, 'risk_levels')) };
 }
 
 export function findJobReview(database: SqliteDatabase, jobId: string): JobReview | null {
   const details = findJobDetails(database, jobId);
   if (!details) return null;
-  const [certificate = null] = selectRecords(
-    database,
-    'certificates',
-    eq(certificates.jobId, jobId),
-  );
+  const certificate = findJobCertificate(database, jobId);
   // An approved job does not list unchecked assets, which may have been added to the site since.
   const jobAssets = selectJobAssets(database, jobId).filter(
     ({ check }) => check !== null || details.job.approvedAt === null,
   );
-  return { ...details, jobAssets, certificate };
+  return addFindings(database, { ...details, jobAssets, certificate });
 }
 
 /** `rows` holds one job. The phone has the setup records that it refers to. */
@@ -39,7 +40,7 @@ function createJobReview(database: SqliteDatabase, rows: PulledRows): JobReview 
 
   const steps = selectSteps(database, job.taskTypeId, job.taskTypeVersion);
   const photos = [...rows.photos].sort((left, right) => left.takenAt.localeCompare(right.takenAt));
-  return {
+  return addFindings(database, {
     job,
     steps,
     photos,
@@ -54,7 +55,7 @@ function createJobReview(database: SqliteDatabase, rows: PulledRows): JobReview 
     actions: rows.remedial_actions,
     signatures: rows.signatures,
     certificate: rows.certificates[0] ?? null,
-  };
+  });
 }
 
 /** Loads a job that the phone does not hold, without storing it. */

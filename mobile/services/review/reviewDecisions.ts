@@ -1,6 +1,7 @@
 import { findPhotosBlockingApproval, formatCount } from '@fieldvouch/domain';
 import type { Job, Signature } from '@fieldvouch/domain';
 import { selectJobContents } from '@/database/queries/jobs';
+import { getRowSyncState } from '@/database/queries/rowSyncState';
 import { findRecord } from '@/database/records';
 import type { ServiceContext } from '../context';
 import { UserFacingError } from '../errorMessages';
@@ -13,6 +14,12 @@ function requireCurrentSubmission({ database }: ServiceContext, submission: Subm
   const job = findRecord(database, 'jobs', submission.id);
   if (job?.status !== 'submitted' || job.version !== submission.version) {
     throw new UserFacingError('This job has been reviewed since you opened it. Go back to see it.');
+  }
+  // If a teammate's Submit reached the server first, the decision would apply to their answers.
+  if (getRowSyncState(database, job.id) === 'pending') {
+    throw new UserFacingError(
+      'Your last change to this job has not been sent yet. Sync, then review it.',
+    );
   }
   return job;
 }

@@ -1,7 +1,11 @@
 import { getStepAnswerId } from '@fieldvouch/domain';
 import {
+  createActionItem,
   createAnswerItem,
   createApprovalItems,
+  createAssetCheckItem,
+  createAssetRow,
+  createClosureItem,
   createCompletionItems,
   createPhotoItem,
   createReopenItem,
@@ -11,18 +15,19 @@ import {
   createSubmitItem,
   createTaskTypeRow,
   createTestOrganisation,
+  createUpsertItem,
   InMemoryServer,
   scheduleTestJob,
   setUpStartedJob,
   setUpSubmittedJob,
   SIGNATURE_PATH_FIXTURE,
 } from '@fieldvouch/fakes';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { getRecord } from '@/database/records';
-import { selectStepFindings } from '@/services/review/findings';
 import { findJobReview } from '@/services/review/jobReview';
 import { approveJob, returnJob } from '@/services/review/reviewDecisions';
 import { selectReviewQueue } from '@/services/review/reviewQueue';
+import { completeJob } from '../support/phoneOperations';
 import { createTestPhone, signInOnPhone, TEST_COORDINATES } from '../support/testPhone';
 
 const server = new InMemoryServer();
@@ -70,23 +75,80 @@ it('queues jobs in the order of submission, whatever their due times', async () 
   ]);
 });
 
-it('finds failed and high-risk steps, highest risk first', async () => {
-  const organisation = await createTestOrganisation(server);
-  const [, , medium, high, critical] = organisation.riskLevels;
-  const taskType = createTaskTypeRow({ steps: [{}, {}, {}, {}] });
-  const job = await scheduleTestJob(organisation, { taskType });
-  await organisation.engineer.pushAcceptedItems([
-    createStartItem(job),
-    createAnswerItem(job, job.steps[0], { value: 'fail' }),
-    createAnswerItem(job, job.steps[1], { value: 'pass', riskLevelId: medium.id }),
-    createAnswerItem(job, job.steps[2], { value: 'pass', riskLevelId: high.id }),
-    createAnswerItem(job, job.steps[3], { value: 'fail', riskLevelId: critical.id }),
-  ]);
+describe('findings', () => {
+  let organisation;
+  let job;
+  let medium;
+  let high;
+  let critical;
 
-  const { database } = await openPhone(organisation.supervisor);
+  beforeEach(async () => {
+    organisation = await createTestOrganisation(server);
+    [, , medium, high, critical] = organisation.riskLevels;
+    const taskType = createTaskTypeRow({ steps: [{}, {}, {}, {}] });
+    job = await scheduleTestJob(organisation, { taskType });
+  });
 
-  const findings = selectStepFindings(database, findJobReview(database, job.id));
-  expect(findings.map(({ stepNumber }) => stepNumber)).toEqual([4, 3, 1]);
+  function createRatedActionItem(riskLevel, overrides = {}) {
+    const ownerUserId = organisation.engineer.userId;
+    return createActionItem(job, { ownerUserId, riskLevelId: riskLevel.id, ...overrides });
+  }
+
+  async function listFindingsAfterPush(items) {
+    await organisation.engineer.pushAcceptedItems([createStartItem(job), ...items]);
+    const { database } = await openPhone(organisation.supervisor);
+    return findJobReview(database, job.id).findings;
+  }
+
+  it('lists failed and high-risk steps, highest risk first', async () => {
+    const findings = await listFindingsAfterPush([
+      createAnswerItem(job, job.steps[0], { value: 'fail' }),
+      createAnswerItem(job, job.steps[1], { value: 'pass', riskLevelId: medium.id }),
+      createAnswerItem(job, job.steps[2], { value: 'pass', riskLevelId: high.id }),
+      createAnswerItem(job, job.steps[3], { value: 'fail', riskLevelId: critical.id }),
+    ]);
+
+    expect(findings.map(({ stepNumber }) => stepNumber)).toEqual([4, 3, 1]);
+  });
+
+  it('lists a high-risk hazard that belongs to no step', async () => {
+    const findings = await listFindingsAfterPush([
+      createRatedActionItem(medium, { description: 'Loose handrail' }),
+      createRatedActionItem(critical, { description: 'Smell of gas' }),
+    ]);
+
+    expect(findings).toMatchObject([{ kind: 'hazard', description: 'Smell of gas' }]);
+  });
+
+  it('omits a hazard whose action is closed', async () => {
+    const actionItem = createRatedActionItem(critical);
+
+    expect(await listFindingsAfterPush([actionItem, createClosureItem(actionItem)])).toEqual([]);
+  });
+
+  it('gives an unrated step the risk of its action', async () => {
+    const answerItem = createAnswerItem(job, job.steps[0], { value: 'fail' });
+
+    const findings = await listFindingsAfterPush([
+      answerItem,
+      createRatedActionItem(high, { stepAnswerId: answerItem.row.id }),
+    ]);
+
+    expect(findings).toMatchObject([{ kind: 'step', riskLevel: { label: 'High' } }]);
+  });
+
+  it('lists a defective asset with a critical action before a failed step', async () => {
+    const asset = createAssetRow({ siteId: job.siteId, taskTypeId: job.taskTypeId });
+
+    const findings = await listFindingsAfterPush([
+      createAnswerItem(job, job.steps[0], { value: 'fail' }),
+      createUpsertItem('assets', asset),
+      createAssetCheckItem(job, asset, { result: 'defective' }),
+      createRatedActionItem(critical, { assetId: asset.id }),
+    ]);
+
+    expect(findings.map(({ kind }) => kind)).toEqual(['asset', 'step']);
+  });
 });
 
 describe('approving', () => {
@@ -131,6 +193,18 @@ describe('approving', () => {
 
     await expect(approveJob(context, { id: setup.job.id, version: 3 }, SIGNATURE)).rejects.toThrow(
       'reviewed since you opened it',
+    );
+  });
+
+  it("refuses while the supervisor's own Submit is in the outbox", async () => {
+    const organisation = await createTestOrganisation(server);
+    const { supervisor } = organisation;
+    const job = await scheduleTestJob(organisation, { assigneeUserId: supervisor.userId });
+    const phone = await openPhone(supervisor);
+    await completeJob(phone, job);
+
+    await expect(approveJob(phone.context, { id: job.id, version: 3 }, SIGNATURE)).rejects.toThrow(
+      'has not been sent yet',
     );
   });
 });
