@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AuditAction, AuditEvent } from '@fieldvouch/domain';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { writeRowsInBulk } from '../database/bulkWrite';
 import type { Change } from '../database/changeTransaction';
-import { matchAnyId } from '../database/conditions';
 import type { Executor } from '../database/connection';
 import { auditEvents } from '../database/schema';
 
@@ -26,12 +25,13 @@ export async function selectExistingEventIds(
   change: Change,
   eventIds: string[],
 ): Promise<Set<string>> {
-  // With org_id in the condition, outdated statistics make PostgreSQL scan the whole organisation.
-  const events = await change.transaction
-    .select({ id: auditEvents.id, orgId })
-    .from(auditEvents)
-    .where(matchAnyId(auditEvents.id, eventIds));
-  return new Set(events.filter((event) => event.orgId === change.orgId).map((event) => event.id));
+  // The lateral subquery forces one primary key lookup per id. With `id = any(…)`, the planner can
+  // prefer to scan the whole table.
+  const { rows } = await change.transaction.execute<{ id: string }>(sql`
+    select event.id
+    from unnest(${sql.param(eventIds)}::uuid[]) as event_id,
+      lateral (select id from ${auditEvents} where id = event_id and org_id = ${change.orgId} limit 1) as event`);
+  return new Set(rows.map((event) => event.id));
 }
 
 /** Returns the events of a job and its rows, oldest first. */
