@@ -50,6 +50,12 @@ export async function buildApp(dependencies: Dependencies, logOptions: LogOption
 
   await app.register(fastifyHelmet, {
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+    // These do nothing for JSON or for pages without scripts, and would enlarge every sync.
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
   // Android's HTTP client has a disk cache, which must not hold or replay users' data.
