@@ -65,7 +65,7 @@ export class InMemoryOrganisation {
       id,
       jobId: job.id,
       number: `TEST-${now.getUTCFullYear()}-${sequence}`,
-      pdfPath: `/certificates/${id}`,
+      pdfPath: `/certificates/${id}/pdf`,
       publishedAt: now.toISOString(),
     };
     this.certificatesByJobId.set(job.id, certificate);

@@ -4,6 +4,7 @@ import {
   hasRole,
   isLegalTransition,
   pushRequestSchema,
+  reportFiltersSchema,
   sessionUserSchema,
   signInRequestSchema,
 } from '@fieldvouch/domain';
@@ -60,7 +61,7 @@ export class InMemoryServer implements TestServer {
     if (route === 'GET /sync/pull')
       return this.handlePull(account, searchParams.get('since') ?? '');
     if (route === 'POST /photos') return this.handleUpload(account, body as FormData);
-    if (route === 'POST /reports/pdf') return this.handleReport(account);
+    if (route === 'POST /reports/pdf') return this.handleReport(account, body);
     const jobId = /^POST \/jobs\/([^/]+)\/publish$/.exec(route)?.[1];
     return jobId ? this.handlePublish(account, jobId) : createErrorResponse(404, 'not_found');
   }
@@ -111,9 +112,11 @@ export class InMemoryServer implements TestServer {
     return { status: 200, body: { remotePath: organisation.markUploaded(photo) } };
   }
 
-  private handleReport({ user }: Account): TestResponse {
+  private handleReport({ user }: Account, body: unknown): TestResponse {
+    const filters = reportFiltersSchema.safeParse(body).data;
+    if (!filters) return createErrorResponse(400, 'invalid_request');
     if (!hasRole(user, 'supervisor')) return createErrorResponse(403, 'forbidden');
-    return { status: 200, body: { pdfPath: `/reports/pdf/${randomUUID()}` } };
+    return { status: 200, body: { pdfPath: `/reports/${randomUUID()}/pdf` } };
   }
 
   private handlePublish({ organisation, user }: Account, jobId: string): TestResponse {
