@@ -13,6 +13,7 @@ export * from './changes/taskTypeChanges';
 export * from './clock';
 export * from './labels';
 export * from './limits';
+export * from './names';
 export * from './reportLabels';
 export * from './rules/actions';
 export * from './rules/answers';

@@ -7,6 +7,7 @@ import {
   createClosureItem,
   createDeleteItem,
   createJobEditItem,
+  createPhotoItem,
   createReturnItem,
   createUpsertItem,
   createUserRow,
@@ -94,7 +95,20 @@ describe('jobs', () => {
 
     expect(
       await pushAndDescribeItem(engineer, createAssetCheckItem(job, asset, { result: 'missing' })),
-    ).toEqual(['Recorded an asset check', 'Asset: Calorifier, CAL-01', 'Result: Missing']);
+    ).toEqual(['Recorded an asset check', 'Asset: Calorifier (CAL-01)', 'Result: Missing']);
+  });
+
+  it('names the step of an uploaded photo', async () => {
+    const setup = await setUpStartedJob(server);
+    const answerItem = createAnswerItem(setup.job, setup.job.steps[0]);
+    const photoItem = createPhotoItem(setup.job, { stepAnswerId: answerItem.row.id });
+    await setup.engineer.pushAcceptedItems([answerItem, photoItem]);
+    await setup.engineer.uploadPhoto(photoItem.row.id);
+
+    expect((await describeHistory(setup)).at(-1)).toMatchObject({
+      summary: 'Sent a photo to the office',
+      details: ['Step: The tank lid is on'],
+    });
   });
 
   it('shows the evidence note of a closed action', async () => {

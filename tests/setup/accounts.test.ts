@@ -59,6 +59,12 @@ describe('createUser', () => {
     expect(findNewUser().teamIds).toEqual([team.id]);
   });
 
+  it("rejects another user's name", async () => {
+    await expect(submitNewUser({ displayName: 'ERIN VAUGHAN' })).rejects.toMatchObject({
+      fieldName: 'displayName',
+    });
+  });
+
   it('fails offline and puts nothing in the outbox', async () => {
     phone.network.setConnected(false);
 

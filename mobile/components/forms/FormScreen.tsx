@@ -6,17 +6,20 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmitCommand } from '@/hooks/useSubmitCommand';
 import { closeScreen } from '../layout/navigation';
 import { ScrollScreen } from '../layout/Screen';
-import { ErrorBanner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { Banner } from '../ui/Banner';
 import { RemovalButton } from './RemovalButton';
 import type { Removal } from './RemovalButton';
+import { SubmitFooter } from './SubmitFooter';
 
 interface Props<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel?: string;
   onSubmit: (output: Output) => unknown;
+  /** Navigates away after a submit or a removal. The default goes back. */
+  onClose?: () => void;
   removal?: Removal | null;
+  isScrollEnabled?: boolean;
   children: ReactNode;
 }
 
@@ -26,17 +29,21 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel = 'Save',
   onSubmit,
+  onClose = closeScreen,
   removal,
+  isScrollEnabled,
   children,
 }: Props<Values, Output>): ReactNode {
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const { allowExit } = useDiscardGuard(isDirty);
+  const mayHaveOffscreenError =
+    Object.keys(errors).length > 0 && Object.keys(form.getValues()).length > 1;
 
   function closeForm(): void {
     allowExit();
     // The user can leave while a slow submit is pending.
-    if (navigation.isFocused()) closeScreen();
+    if (navigation.isFocused()) onClose();
   }
 
   const submitCommand = useSubmitCommand(form, async (output) => {
@@ -47,14 +54,11 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <ScrollScreen
       title={title}
+      isScrollEnabled={isScrollEnabled}
       footer={
         <>
-          <ErrorBanner message={submitCommand.errorMessage} />
-          <Button
-            label={submitLabel}
-            isPending={submitCommand.isPending}
-            onPress={submitCommand.run}
-          />
+          {mayHaveOffscreenError && <Banner tone="fail" message="Check the marked fields." />}
+          <SubmitFooter label={submitLabel} command={submitCommand} />
         </>
       }
     >

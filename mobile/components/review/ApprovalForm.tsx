@@ -1,21 +1,15 @@
 import { signatureRowSchema } from '@fieldvouch/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useAccount } from '@/hooks/useAccount';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useServiceContext } from '@/hooks/useSession';
-import { useSubmitCommand } from '@/hooks/useSubmitCommand';
 import type { JobReview } from '@/services/review/jobReview';
 import { approveJob } from '@/services/review/reviewDecisions';
-import { closeScreen } from '../layout/navigation';
-import { ScrollScreen } from '../layout/Screen';
+import { FormScreen } from '../forms/FormScreen';
 import { SignatureField } from '../signatures/SignatureField';
-import { ErrorBanner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ReviewFlags } from './ReviewFlags';
@@ -26,7 +20,6 @@ const approvalFormSchema = z.object({
 
 export function ApprovalForm({ review }: { review: JobReview }): ReactNode {
   const context = useServiceContext();
-  const navigation = useNavigation();
   const signerName = useAccount().user.displayName;
   const [isDrawing, setIsDrawing] = useState(false);
   const form = useForm({
@@ -34,28 +27,14 @@ export function ApprovalForm({ review }: { review: JobReview }): ReactNode {
     defaultValues: { svgPath: '' },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'svgPath' });
-  const { allowExit } = useDiscardGuard(form.formState.isDirty);
-  const approveCommand = useSubmitCommand(form, async ({ svgPath }) => {
-    await approveJob(context, review.job, { signerName, svgPath });
-    allowExit();
-    // The user can leave the screen while the location request is pending.
-    if (navigation.isFocused()) closeScreen();
-  });
 
   return (
-    <ScrollScreen
+    <FormScreen
       title="Approve job"
+      form={form}
+      submitLabel="Sign and approve"
+      onSubmit={({ svgPath }) => approveJob(context, review.job, { signerName, svgPath })}
       isScrollEnabled={!isDrawing}
-      footer={
-        <>
-          <ErrorBanner message={approveCommand.errorMessage} />
-          <Button
-            label="Sign and approve"
-            isPending={approveCommand.isPending}
-            onPress={approveCommand.run}
-          />
-        </>
-      }
     >
       <Card>
         <Text>
@@ -72,6 +51,6 @@ export function ApprovalForm({ review }: { review: JobReview }): ReactNode {
         <Text>{review.taskType.name}</Text>
         <ReviewFlags review={review} />
       </Card>
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -60,7 +60,7 @@ function createSections(review: JobReview): CardSection[] {
       data: [...signatures]
         .sort((left, right) => right.jobVersion - left.jobVersion)
         .map((signature) => (
-          <SignatureCard key={signature.id} signature={signature} review={review} />
+          <SignatureCard key={signature.id} signature={signature} details={review} />
         )),
     },
   ];

@@ -1,7 +1,7 @@
 import { findEffectiveSignature } from '@fieldvouch/domain';
 import type { Signature } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
-import type { JobReview } from '@/services/review/jobReview';
+import type { JobDetails } from '@/database/queries/jobs';
 import { SignatureImage } from '../signatures/SignatureImage';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
@@ -10,14 +10,14 @@ import { RecordOrigin } from './RecordOrigin';
 
 export function SignatureCard({
   signature,
-  review,
+  details: { job, signatures },
 }: {
   signature: Signature;
-  review: JobReview;
+  details: JobDetails;
 }): ReactNode {
   const { kind, signerName, svgPath, signedAt } = signature;
-  const userId = kind === 'engineer' ? review.job.submittedBy : review.job.approvedBy;
-  const isEffective = findEffectiveSignature(review.signatures, kind, userId) === signature;
+  const userId = kind === 'engineer' ? job.submittedBy : job.approvedBy;
+  const isEffective = findEffectiveSignature(signatures, kind, userId) === signature;
   return (
     <Card>
       <Text variant="strong">

@@ -12,6 +12,7 @@ import {
   selectAssigneeOptions,
 } from '@/services/schedules/assignees';
 import { deleteJob, editJob } from '@/services/schedules/jobEdits';
+import type { JobEdit } from '@/services/schedules/jobEdits';
 import { FormCard } from '../forms/FormCard';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormScreen } from '../forms/FormScreen';
@@ -30,6 +31,7 @@ export function JobEditForm({ job, siteName, taskTypeName }: JobSummary): ReactN
     resolver: zodResolver(jobEditFormSchema),
     defaultValues: { due: job.due, assignment: getAssigneeValue(job, assigneeOptions) },
   });
+  const { dirtyFields } = form.formState;
   const due = useController({ control: form.control, name: 'due' });
   const removal: Removal = {
     label: 'Delete job',
@@ -41,11 +43,19 @@ export function JobEditForm({ job, siteName, taskTypeName }: JobSummary): ReactN
     removeRecord: () => deleteJob(context, job.id),
   };
 
+  /** An untouched field must not undo a change that was pulled while the form was open. */
+  function saveEditedFields(edit: JobEdit): void {
+    editJob(context, job.id, {
+      due: dirtyFields.due ? edit.due : undefined,
+      assignment: dirtyFields.assignment ? edit.assignment : undefined,
+    });
+  }
+
   return (
     <FormScreen
       title="Move or reassign"
       form={form}
-      onSubmit={(edit) => editJob(context, job.id, edit)}
+      onSubmit={saveEditedFields}
       removal={job.status === 'scheduled' ? removal : null}
     >
       <Card title={siteName}>

@@ -5,9 +5,10 @@ import { RowSyncBanner } from '../layout/RowSyncBanner';
 import { IconText } from '../ui/IconText';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
+import { AssigneeText } from './AssigneeText';
 
 export function ScheduleFacts({ summary }: { summary: ScheduleSummary }): ReactNode {
-  const { schedule, siteName, taskTypeName, assigneeName, hasOpenJobs } = summary;
+  const { schedule, siteName, taskTypeName, hasOpenJobs } = summary;
   return (
     <>
       <Text variant="title">{siteName}</Text>
@@ -18,9 +19,7 @@ export function ScheduleFacts({ summary }: { summary: ScheduleSummary }): ReactN
         pendingMessage={hasOpenJobs ? 'Its jobs change after sync.' : 'Its jobs appear after sync.'}
       />
       <IconText icon="calendar-outline">{describeRecurrence(schedule)}</IconText>
-      <IconText icon={schedule.assigneeTeamId === null ? 'person-outline' : 'people-outline'}>
-        {assigneeName}
-      </IconText>
+      <AssigneeText assignment={schedule} />
     </>
   );
 }

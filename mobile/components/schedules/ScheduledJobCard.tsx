@@ -2,19 +2,16 @@ import { isJobOpen, isJobOverdue } from '@fieldvouch/domain';
 import type { Job } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { getAssigneeName } from '@/database/queries/setup';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { formatRelativeDateTime } from '@/services/dateFormats';
 import { JobStatusPill } from '../jobs/JobStatusPill';
 import { Card } from '../ui/Card';
-import { IconText } from '../ui/IconText';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
+import { AssigneeText } from './AssigneeText';
 
 /** One job under its schedule. It opens the edit form, or the results once it is submitted. */
 export function ScheduledJobCard({ job, now }: { job: Job; now: Date }): ReactNode {
-  const assigneeName = useLiveQuery(getAssigneeName, job);
   return (
     <Card
       onPress={() =>
@@ -25,9 +22,7 @@ export function ScheduledJobCard({ job, now }: { job: Job; now: Date }): ReactNo
       <WrapRow>
         <JobStatusPill status={job.status} />
         {isJobOverdue(job, now) && <Pill label="Overdue" tone="fail" icon="alarm-outline" />}
-        <IconText icon={job.assigneeTeamId === null ? 'person-outline' : 'people-outline'}>
-          {assigneeName}
-        </IconText>
+        <AssigneeText assignment={job} />
       </WrapRow>
     </Card>
   );

@@ -8,16 +8,12 @@ import { useRecordId } from '@/hooks/useRecordId';
 import { useServiceContext } from '@/hooks/useSession';
 import { assetFormSchema } from '@/services/setup/formSchemas';
 import { saveAsset } from '@/services/setup/sites';
+import { createOption } from '../forms/choiceOptions';
 import { FormCard } from '../forms/FormCard';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { ChoiceField } from '../ui/ChoiceField';
-import type { ChoiceOption } from '../ui/ChoiceField';
 import { createArchiveRemoval } from './archiveRemoval';
-
-function createOption({ id, name }: { id: string; name: string }): ChoiceOption {
-  return { value: id, label: name };
-}
 
 export function AssetForm({ siteId, asset }: { siteId: string; asset: Asset | null }): ReactNode {
   const context = useServiceContext();

@@ -10,8 +10,8 @@ import { changePasswordFormSchema } from '@/services/setup/formSchemas';
 import { changeOwnPassword } from '@/services/setup/passwords';
 import { FormCard } from '../forms/FormCard';
 import { FormPasswordField } from '../forms/FormTextField';
+import { SubmitFooter } from '../forms/SubmitFooter';
 import { ScrollScreen } from '../layout/Screen';
-import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ConnectionNotice } from './ConnectionNotice';
@@ -46,16 +46,7 @@ export function ChangePasswordForm(): ReactNode {
   return (
     <ScrollScreen
       title="Change password"
-      footer={
-        <>
-          <ErrorBanner message={changeCommand.errorMessage} />
-          <Button
-            label="Change password"
-            isPending={changeCommand.isPending}
-            onPress={changeCommand.run}
-          />
-        </>
-      }
+      footer={<SubmitFooter label="Change password" command={changeCommand} />}
     >
       <ConnectionNotice title="Connect to change your password" />
       <FormCard>

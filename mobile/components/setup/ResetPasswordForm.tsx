@@ -10,9 +10,9 @@ import { useSubmitCommand } from '@/hooks/useSubmitCommand';
 import { resetPassword } from '@/services/setup/passwords';
 import { FormCard } from '../forms/FormCard';
 import { FormPasswordField } from '../forms/FormTextField';
+import { SubmitFooter } from '../forms/SubmitFooter';
 import { closeScreen } from '../layout/navigation';
 import { ScrollScreen } from '../layout/Screen';
-import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
@@ -45,16 +45,7 @@ export function ResetPasswordForm({ user }: { user: User }): ReactNode {
   return (
     <ScrollScreen
       title="Reset password"
-      footer={
-        <>
-          <ErrorBanner message={resetCommand.errorMessage} />
-          <Button
-            label="Reset password"
-            isPending={resetCommand.isPending}
-            onPress={resetCommand.run}
-          />
-        </>
-      }
+      footer={<SubmitFooter label="Reset password" command={resetCommand} />}
     >
       <ConnectionNotice title="Connect to reset a password" />
       <FormCard>

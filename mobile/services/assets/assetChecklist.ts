@@ -1,10 +1,10 @@
+import { isSameName } from '@fieldvouch/domain';
 import type { AssetTemplate, Job, Photo, RemedialAction } from '@fieldvouch/domain';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findJobDetails } from '@/database/queries/jobs';
 import { selectAssetTemplateChoices } from '@/database/queries/setup';
 import { findUndecidedAssetChecks } from '../actions/actionDecisions';
 import { getJobAccess } from '../jobs/jobAccess';
-import { isSameName } from '../setup/names';
 import { selectJobAssets } from './jobAssets';
 import type { JobAsset } from './jobAssets';
 

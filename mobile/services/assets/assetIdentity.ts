@@ -1,10 +1,10 @@
+import { isSameName } from '@fieldvouch/domain';
 import type { AssetRow } from '@fieldvouch/domain';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { selectRecords } from '@/database/records';
 import { assets } from '@/database/schema';
 import { FieldError } from '../fieldError';
-import { isSameName } from '../setup/names';
 
 /** Removes letter case, spaces and the typographic dashes that phone keyboards insert. */
 function normaliseTag(tag: string): string {

@@ -48,7 +48,7 @@ function describeChange(database: SqliteDatabase, event: AuditEvent): ChangeDesc
     case 'asset_checks':
       return describeAssetCheckChange(database, change);
     case 'photos':
-      return describePhotoChange(database, change);
+      return describePhotoChange(database, event.entityId, change);
     case 'signatures':
       return describeSignatureChange(change);
     case 'remedial_actions':

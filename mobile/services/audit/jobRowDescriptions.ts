@@ -1,6 +1,7 @@
 import { ASSET_RESULT_LABELS, formatAnswerValue } from '@fieldvouch/domain';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findRecord } from '@/database/records';
+import { formatAssetName } from '../assets/jobAssets';
 import { formatDate } from '../dateFormats';
 import { describeField, describeValue } from './auditedChange';
 import type { AuditedChange, ChangeDescription } from './auditedChange';
@@ -35,7 +36,7 @@ function describeStep(database: SqliteDatabase, stepId: string | null = null): s
 
 function describeAsset(database: SqliteDatabase, assetId: string | null = null): string | null {
   const asset = findRecord(database, 'assets', assetId);
-  return describeValue('Asset', asset?.tag ? `${asset.name}, ${asset.tag}` : asset?.name);
+  return describeValue('Asset', asset && formatAssetName(asset));
 }
 
 export function describeAnswerChange(
@@ -74,9 +75,15 @@ export function describeAssetCheckChange(
 /** Names the photo's step, asset or action only when the phone holds that row. */
 export function describePhotoChange(
   database: SqliteDatabase,
+  photoId: string,
   { action, values }: AuditedChange,
 ): ChangeDescription {
-  const { stepAnswerId = null, assetCheckId = null, actionId = null } = values;
+  // The event of an upload does not hold the photo's row.
+  const {
+    stepAnswerId = null,
+    assetCheckId = null,
+    actionId = null,
+  } = findRecord(database, 'photos', photoId) ?? values;
   return {
     summary: PHOTO_SUMMARIES[action] ?? 'Took a photo',
     details: [

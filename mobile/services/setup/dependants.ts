@@ -1,7 +1,8 @@
-import { formatCount, OPEN_JOB_STATUSES } from '@fieldvouch/domain';
-import { format } from 'date-fns';
+import { formatCount, getLocalDate, OPEN_JOB_STATUSES } from '@fieldvouch/domain';
 import { and, count, eq, gte, inArray, isNull, ne, or } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
+import { selectActiveUsers } from '@/database/queries/setup';
 import { selectRecords } from '@/database/records';
 import { jobs, remedialActions, schedules, sites, taskTypes } from '@/database/schema';
 import type { ServiceContext } from '../context';
@@ -26,6 +27,28 @@ interface DependantGroup {
 
 const groupColumns = { siteName: sites.name, taskTypeName: taskTypes.name, rowCount: count() };
 
+/** Returns the ids of the teams whose only active member is `userId`. */
+function selectSoleMemberTeamIds(database: SqliteDatabase, userId: string): string[] {
+  const users = selectActiveUsers(database);
+  const otherUsers = users.filter(({ id }) => id !== userId);
+  const teamIds = users.find(({ id }) => id === userId)?.teamIds ?? [];
+  return teamIds.filter((teamId) => !otherUsers.some((user) => user.teamIds.includes(teamId)));
+}
+
+/** The work of a team depends on its only active member too. */
+function matchDependants(
+  database: SqliteDatabase,
+  dependantTable: typeof schedules | typeof jobs,
+  table: ReferencedTable,
+  id: string,
+): SQL | undefined {
+  const teamIds = table === 'users' ? selectSoleMemberTeamIds(database, id) : [];
+  return or(
+    eq(dependantTable[REFERENCE_COLUMNS[table]], id),
+    inArray(dependantTable.assigneeTeamId, teamIds),
+  );
+}
+
 /** Counts the schedules that have a visit still to come. */
 function selectScheduleGroups(
   database: SqliteDatabase,
@@ -35,7 +58,7 @@ function selectScheduleGroups(
 ): DependantGroup[] {
   const isStillRepeating = and(
     ne(schedules.rule, 'none'),
-    or(isNull(schedules.until), gte(schedules.until, format(now, 'yyyy-MM-dd'))),
+    or(isNull(schedules.until), gte(schedules.until, getLocalDate(now))),
   );
   return database
     .select(groupColumns)
@@ -44,7 +67,7 @@ function selectScheduleGroups(
     .innerJoin(taskTypes, eq(taskTypes.id, schedules.taskTypeId))
     .where(
       and(
-        eq(schedules[REFERENCE_COLUMNS[table]], id),
+        matchDependants(database, schedules, table, id),
         isNull(schedules.archivedAt),
         or(isStillRepeating, gte(schedules.start, now.toISOString())),
       ),
@@ -66,7 +89,7 @@ function selectOpenJobGroups(
     .innerJoin(taskTypes, eq(taskTypes.id, jobs.taskTypeId))
     .where(
       and(
-        eq(jobs[REFERENCE_COLUMNS[table]], id),
+        matchDependants(database, jobs, table, id),
         eq(jobs.isRemoved, false),
         inArray(jobs.status, OPEN_JOB_STATUSES),
       ),
@@ -100,7 +123,7 @@ function describeOpenActions(database: SqliteDatabase, userId: string): string |
   return actions.length === 0 ? null : formatCount(actions.length, 'open action');
 }
 
-/** Returns text for the user that names the unfinished work that refers to a record. */
+/** Returns text for the user that names the unfinished work that depends on a record. */
 export function describeDependants(
   { database, clock }: ServiceContext,
   table: ReferencedTable,

@@ -1,10 +1,9 @@
-import { STANDARD_RISK_LEVELS } from '@fieldvouch/domain';
+import { isSameName, STANDARD_RISK_LEVELS } from '@fieldvouch/domain';
 import type { RiskLevelRow } from '@fieldvouch/domain';
 import { selectRiskLevelChoices } from '@/database/queries/setup';
 import { findRecord } from '@/database/records';
 import type { ServiceContext } from '../context';
 import { FieldError } from '../fieldError';
-import { isSameName } from './names';
 import { recordSetupChanges } from './setupChanges';
 
 /** A changed score archives the level and adds a new one, so past ratings keep their meaning. */

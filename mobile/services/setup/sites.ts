@@ -1,9 +1,9 @@
+import { isSameName } from '@fieldvouch/domain';
 import type { AssetRow, SiteRow } from '@fieldvouch/domain';
 import { selectActiveSites } from '@/database/queries/setup';
 import { requireDistinctAsset } from '../assets/assetIdentity';
 import type { ServiceContext } from '../context';
 import { FieldError } from '../fieldError';
-import { isSameName } from './names';
 import { recordSetupChanges } from './setupChanges';
 
 export function saveSite(context: ServiceContext, row: SiteRow): void {

@@ -1,10 +1,9 @@
-import { MAX_ASSET_TEMPLATE_COUNT, MAX_STEP_COUNT } from '@fieldvouch/domain';
+import { isSameName, MAX_ASSET_TEMPLATE_COUNT, MAX_STEP_COUNT } from '@fieldvouch/domain';
 import { compareNames } from '@/database/queries/setup';
 import { UserFacingError } from '../errorMessages';
 import { FieldError } from '../fieldError';
 import { stepDraftSchema } from './formSchemas';
 import type { AssetTemplateDraft, StepDraft, TaskTypeDraft } from './formSchemas';
-import { isSameName } from './names';
 
 export const STEP_LIMIT_MESSAGE = `A task type can have up to ${MAX_STEP_COUNT} steps.`;
 export const ASSET_TEMPLATE_LIMIT_MESSAGE = `A task type can have up to ${MAX_ASSET_TEMPLATE_COUNT} asset templates.`;

@@ -1,3 +1,4 @@
+import { isSameName } from '@fieldvouch/domain';
 import type { TaskType } from '@fieldvouch/domain';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import {
@@ -10,7 +11,6 @@ import type { ServiceContext } from '../context';
 import { FieldError } from '../fieldError';
 import { stepDraftSchema } from './formSchemas';
 import type { TaskTypeDraft } from './formSchemas';
-import { isSameName } from './names';
 import { recordSetupChanges } from './setupChanges';
 import { isSameDraft } from './taskTypeDrafts';
 

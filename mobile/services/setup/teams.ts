@@ -1,8 +1,8 @@
+import { isSameName } from '@fieldvouch/domain';
 import type { TeamRow } from '@fieldvouch/domain';
 import { selectActiveTeams } from '@/database/queries/setup';
 import type { ServiceContext } from '../context';
 import { FieldError } from '../fieldError';
-import { isSameName } from './names';
 import { recordSetupChanges } from './setupChanges';
 
 export function saveTeam(context: ServiceContext, row: TeamRow): void {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const MINUS_PATTERN = /^\s*[-−–—]/;
 const OPTIONAL_PLUS_PATTERN = /^\s*\+?/;
+const COORDINATE_PAIR_PATTERN = /\.\d+°?[,;\s]+[-−+]?\d+\./;
 
 export function toggleSign(text: string): string {
   return MINUS_PATTERN.test(text)
@@ -27,6 +28,10 @@ export const typedNumberSchema = z.string().transform((text, context) => {
 export const typedDegreesSchema = z
   .string()
   .regex(/^[^NSEW]*$/i, 'Leave out the letters, and use a minus for south or west, like -2.5879')
+  .refine(
+    (text) => !COORDINATE_PAIR_PATTERN.test(text),
+    'These are two numbers. Put the first in Latitude and the second in Longitude',
+  )
   .overwrite((text) => text.replace(/°\s*$/, '').replace(/[.,](\d{1,10})\d*/, '.$1'))
   .pipe(typedNumberSchema);
 

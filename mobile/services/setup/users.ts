@@ -1,5 +1,6 @@
-import { createUserResponseSchema, removesLastAdministrator } from '@fieldvouch/domain';
+import { createUserResponseSchema, isSameName, removesLastAdministrator } from '@fieldvouch/domain';
 import type { CreateUserRequest, UserRow } from '@fieldvouch/domain';
+import { selectActiveUsers } from '@/database/queries/setup';
 import { getRecord, saveRecords, selectRecords } from '@/database/records';
 import { ApiError } from '../api/apiError';
 import { runTransaction } from '../context';
@@ -12,6 +13,16 @@ import { recordSetupChanges } from './setupChanges';
 const LAST_ADMINISTRATOR_MESSAGE =
   'This is the only administrator. Make someone else an administrator first.';
 
+/** Pickers and the audit trail show only the name, because only administrators receive emails. */
+function requireUnusedName({ database }: ServiceContext, displayName: string): void {
+  if (selectActiveUsers(database).some((user) => isSameName(user.displayName, displayName))) {
+    throw new FieldError(
+      'displayName',
+      'Another user has this name. Add a middle name or an initial to tell them apart',
+    );
+  }
+}
+
 /** Calls the server directly, because a password never enters the outbox. */
 export async function createUser(
   context: ServiceContext,
@@ -19,6 +30,7 @@ export async function createUser(
   request: CreateUserRequest,
 ): Promise<void> {
   const { password, ...profile } = request;
+  requireUnusedName(context, profile.displayName);
   // A chosen team can still be in the outbox, and the server must have it first.
   if (profile.teamIds.length > 0) await syncEngine.syncRecords();
   try {
@@ -39,7 +51,11 @@ export async function createUser(
 
 export function saveUser(context: ServiceContext, profile: Omit<UserRow, 'active'>): void {
   const { database } = context;
-  const row = { ...profile, active: getRecord(database, 'users', profile.id).active };
+  const savedUser = getRecord(database, 'users', profile.id);
+  const row = { ...profile, active: savedUser.active };
+  if (!isSameName(row.displayName, savedUser.displayName)) {
+    requireUnusedName(context, row.displayName);
+  }
   if (removesLastAdministrator(selectRecords(database, 'users'), row)) {
     throw new FieldError('role', LAST_ADMINISTRATOR_MESSAGE);
   }

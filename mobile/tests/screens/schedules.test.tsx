@@ -1,4 +1,6 @@
 import {
+  createJobEditItem,
+  createSiteRow,
   createTaskTypeRow,
   createTestOrganisation,
   createUpsertItem,
@@ -13,6 +15,7 @@ import { chooseDateTime, chooseOption } from '../support/nativePickers';
 import { advanceTime, createScreenTestPhone, renderApp } from '../support/renderApp';
 import { signInOnPhone } from '../support/testPhone';
 
+const SYNC_INTERVAL_MS = 15 * 60_000;
 const server = new InMemoryServer();
 
 async function renderWithNativePickers(client, initialUrl) {
@@ -34,8 +37,8 @@ describe('new schedule', () => {
     phone = await renderWithNativePickers(organisation.supervisor, '/schedules/new');
   });
 
-  async function chooseRequiredOptions() {
-    await chooseOption('Site', 'Riverside Court');
+  async function chooseRequiredOptions(siteLabel = 'Riverside Court') {
+    await chooseOption('Site', siteLabel);
     await chooseOption('Task type', 'Water check');
     await chooseOption('Assign to', 'Water team (team of 2)');
   }
@@ -60,6 +63,19 @@ describe('new schedule', () => {
         n: 10,
         until: '2027-04-30',
       },
+    ]);
+  });
+
+  it('tells two sites with one name apart by their customers', async () => {
+    const site = createSiteRow({ name: 'Riverside Court', customerName: 'Usk Homes' });
+    await organisation.admin.pushAcceptedItems([createUpsertItem('sites', site)]);
+    await advanceTime(SYNC_INTERVAL_MS);
+    await chooseRequiredOptions('Riverside Court (Usk Homes)');
+
+    await pressButton('Save');
+
+    expect((await organisation.supervisor.pullRows()).schedules).toMatchObject([
+      { siteId: site.id },
     ]);
   });
 
@@ -156,6 +172,29 @@ describe('existing schedule', () => {
     expect(screen.getByText('Schedule details')).toBeOnTheScreen();
     expect(screen.queryByText('Due today, 14:00')).not.toBeOnTheScreen();
   });
+});
+
+it('keeps a reassignment that was pulled while the job was being moved', async () => {
+  const { admin, supervisor, teammate, job } = await setUpScheduledJob(server);
+  await renderWithNativePickers(supervisor, `/schedules/jobs/${job.id}`);
+  await chooseDateTime('Due date', '2027-03-15T00:00');
+  await admin.pushAcceptedItems([createJobEditItem(job, { assigneeUserId: teammate.userId })]);
+  await advanceTime(SYNC_INTERVAL_MS);
+
+  await pressButton('Save');
+
+  expect((await supervisor.pullRows()).jobs).toMatchObject([
+    { due: '2027-03-15T14:00:00.000Z', assigneeUserId: teammate.userId },
+  ]);
+});
+
+it('leads from a one-off schedule to its started job, which an edit would not change', async () => {
+  const { supervisor, job } = await setUpStartedJob(server);
+  await renderWithNativePickers(supervisor, `/schedules/${job.scheduleId}/edit`);
+
+  await pressButton('Move or reassign it');
+
+  expect(screen).toHavePathname(`/schedules/jobs/${job.id}`);
 });
 
 it('does not offer to delete a started job', async () => {

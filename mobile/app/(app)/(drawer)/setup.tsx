@@ -24,7 +24,7 @@ export default function SetupScreen(): ReactNode {
         <Banner
           tone="information"
           title="Getting started"
-          message="Add a task type, a site and your engineers. Then plan the first job in Schedule."
+          message="Add a task type, a site, your engineers and risk levels. Then plan the first job in Schedule."
         />
       )}
       <SetupTileGrid>

@@ -1,22 +1,18 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { createOption, createSiteOptions } from '@/components/forms/choiceOptions';
 import { FormChoiceField } from '@/components/forms/FormChoiceField';
 import { ScheduleFormScreen } from '@/components/schedules/ScheduleFormScreen';
 import { SetupNeededScreen } from '@/components/schedules/SetupNeededScreen';
-import type { ChoiceOption } from '@/components/ui/ChoiceField';
 import { selectActiveSites, selectActiveTaskTypes } from '@/database/queries/setup';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServiceContext } from '@/hooks/useSession';
 import { createScheduleFormValues } from '@/services/schedules/scheduleForm';
 
-function createOption({ id, name }: { id: string; name: string }): ChoiceOption {
-  return { value: id, label: name };
-}
-
 export default function NewScheduleScreen(): ReactNode {
   const { adapters, clock } = useServiceContext();
-  const siteOptions = useLiveQuery(selectActiveSites).map(createOption);
+  const siteOptions = createSiteOptions(useLiveQuery(selectActiveSites));
   const taskTypeOptions = useLiveQuery(selectActiveTaskTypes).map(createOption);
   const [defaultValues] = useState(() =>
     createScheduleFormValues(adapters.createId(), clock.now()),
@@ -39,7 +35,7 @@ export default function NewScheduleScreen(): ReactNode {
           />
         </>
       )}
-      onSaved={() => router.replace(`/schedules/${defaultValues.id}`)}
+      onClose={() => router.replace(`/schedules/${defaultValues.id}`)}
     />
   );
 }

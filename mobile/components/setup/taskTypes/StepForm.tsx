@@ -113,14 +113,16 @@ export function StepForm({ stepKey }: { stepKey: string }): ReactNode {
           hint="The job cannot be submitted without it."
         />
         <FormSwitchRow control={control} name="allowRisk" label="Offer a risk rating" />
-        <FormTextField
-          control={control}
-          name="position"
-          label="Position"
-          hint={lastPosition > 1 ? `From 1 to ${lastPosition}.` : undefined}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
+        {lastPosition > 1 && (
+          <FormTextField
+            control={control}
+            name="position"
+            label="Position"
+            hint={`From 1 to ${lastPosition}.`}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        )}
       </FormCard>
     </FormScreen>
   );

@@ -129,6 +129,7 @@ export function TaskTypeForm(): ReactNode {
               control={form.control}
               name="certificateTitle"
               label="Certificate title"
+              hint="The heading of its certificates."
             />
             {savedTaskType && (
               <Text variant="secondary">

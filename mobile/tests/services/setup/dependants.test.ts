@@ -4,6 +4,8 @@ import {
   createDeleteItem,
   createTaskTypeRow,
   createTestOrganisation,
+  createUpsertItem,
+  createUserRow,
   InMemoryServer,
   scheduleTestJob,
 } from '@fieldvouch/fakes';
@@ -43,6 +45,25 @@ describe('describeDependants', () => {
     await scheduleTestJob(organisation, { rule: 'weekly', assigneeTeamId: organisation.team.id });
 
     expect(await describeAfterSync('teams', organisation.team.id)).toContain(WATER_CHECK_TEXT);
+  });
+
+  it("names a team's work for its only active member", async () => {
+    const { admin, engineer, teammate, team } = organisation;
+    await scheduleTestJob(organisation, { rule: 'weekly', assigneeTeamId: team.id });
+    await admin.pushAcceptedItems([
+      createUpsertItem(
+        'users',
+        createUserRow({ id: engineer.userId, teamIds: [team.id], active: false }),
+      ),
+    ]);
+
+    expect(await describeAfterSync('users', teammate.userId)).toContain(WATER_CHECK_TEXT);
+  });
+
+  it("omits a team's work for one of its two members", async () => {
+    await scheduleTestJob(organisation, { assigneeTeamId: organisation.team.id });
+
+    expect(await describeAfterSync('users', organisation.teammate.userId)).toBe(NO_DEPENDANTS_TEXT);
   });
 
   it("omits another user's work", async () => {

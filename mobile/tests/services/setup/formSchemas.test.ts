@@ -85,9 +85,12 @@ describe('siteFormSchema', () => {
     expect(getFirstError(parseSite('51', '2.5879° W')).lng).toContain('minus for south or west');
   });
 
-  it('rejects a pair of coordinates in one field', () => {
-    expect(getFirstError(parseSite('51.4545, 2.5879', '')).lat).toContain('at most one decimal');
-  });
+  it.each(['51.4545, -2.5879', '51.4545,2.5879', '51.4545° −2.5879°'])(
+    'asks to split the pasted pair "%s"',
+    (text) => {
+      expect(getFirstError(parseSite(text, '')).lat).toContain('two numbers');
+    },
+  );
 
   it('rejects a latitude above 90', () => {
     expect(getFirstError(parseSite('90.1', '0'))).toEqual({ lat: 'Latitude is from -90 to 90' });

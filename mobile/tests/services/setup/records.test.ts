@@ -133,6 +133,14 @@ describe('teams', () => {
 });
 
 describe('users', () => {
+  it("rejects another user's name", () => {
+    const user = getRecord(phone.database, 'users', organisation.engineer.userId);
+
+    expect(() => saveUser(context, { ...user, displayName: 'tom reilly' })).toThrow(
+      'Another user has this name',
+    );
+  });
+
   it('rejects demoting the last administrator', () => {
     expect(() => saveRole(organisation.admin, 'supervisor')).toThrow('only administrator');
   });

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { closeScreen } from '@/components/layout/navigation';
+import { View } from 'react-native';
+import { ScheduleEditBanner } from '@/components/schedules/ScheduleEditBanner';
 import { ScheduleFormScreen } from '@/components/schedules/ScheduleFormScreen';
 import { ScheduleUnavailableScreen } from '@/components/schedules/ScheduleUnavailableScreen';
-import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { selectAssigneeOptions } from '@/services/schedules/assignees';
@@ -22,15 +22,13 @@ export default function EditScheduleScreen(): ReactNode {
       defaultValues={getScheduleFormValues(summary.schedule, assigneeOptions)}
       renderSubject={() => (
         <>
-          <Text variant="title">{summary.siteName}</Text>
-          <Text>{summary.taskTypeName}</Text>
-          <Banner
-            tone="information"
-            message="Changes apply to future jobs. Jobs that are overdue, started or finished stay as they are."
-          />
+          <View>
+            <Text variant="title">{summary.siteName}</Text>
+            <Text>{summary.taskTypeName}</Text>
+          </View>
+          <ScheduleEditBanner schedule={summary.schedule} />
         </>
       )}
-      onSaved={closeScreen}
     />
   );
 }

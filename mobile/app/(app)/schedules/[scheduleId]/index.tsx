@@ -1,4 +1,4 @@
-import { isJobOpen } from '@fieldvouch/domain';
+import { getScopeCutoffs, isJobOpen } from '@fieldvouch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SectionList } from 'react-native';
@@ -22,7 +22,8 @@ export default function ScheduleScreen(): ReactNode {
   const jobs = useLiveQuery(selectScheduleJobs, scheduleId);
   if (!summary) return <ScheduleUnavailableScreen />;
 
-  const { rule, archivedAt } = summary.schedule;
+  const { start, rule, archivedAt } = summary.schedule;
+  const mayHaveOlderJobs = start < getScopeCutoffs(now).supervisorApprovedAt;
   const groups = [
     { title: 'Jobs to do', data: jobs.filter(isJobOpen) },
     { title: 'Recently done', data: jobs.filter((job) => !isJobOpen(job)).reverse() },
@@ -51,8 +52,10 @@ export default function ScheduleScreen(): ReactNode {
         }
         ListFooterComponent={
           <Text variant="secondary">
-            {rule !== 'none' && 'Each job appears 60 days before it is due. '}
-            Jobs approved over a week ago are in Reports.
+            {rule !== 'none' &&
+              archivedAt === null &&
+              'Each job appears 60 days before it is due. '}
+            {mayHaveOlderJobs && 'Jobs approved over a week ago are in Reports.'}
           </Text>
         }
       />
