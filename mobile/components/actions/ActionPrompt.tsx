@@ -17,7 +17,8 @@ import {
   getDefaultPromptValues,
   promptValuesSchema,
 } from '@/services/actions/actionForms';
-import type { ActionSubject, ActionTarget } from '@/services/actions/actionSubjects';
+import { getSubjectTarget } from '@/services/actions/actionSubjects';
+import type { ActionSubject } from '@/services/actions/actionSubjects';
 import { raiseAction, saveNoActionNote } from '@/services/actions/raiseAction';
 import { FormCard } from '../forms/FormCard';
 import { FormTextField } from '../forms/FormTextField';
@@ -36,18 +37,14 @@ const DECISION_OPTIONS = [
   { value: 'noAction', label: 'No action' },
 ];
 
-interface Props {
-  target: ActionTarget;
-  subject: ActionSubject;
-}
-
-export function ActionPrompt({ target, subject }: Props): ReactNode {
+export function ActionPrompt({ subject }: { subject: ActionSubject }): ReactNode {
   const adapters = useAdapters();
   const context = useServiceContext();
   const now = useNow();
   const hasRiskLevels = useLiveQuery(selectRiskLevelChoices).length > 0;
   const actionId = useRecordId(undefined);
   const [defaultValues] = useState(() => getDefaultPromptValues(context, subject));
+  const target = getSubjectTarget(subject);
   const { jobId, stepId, assetId } = target;
   const { form, isRestored, saveOnce } = useDraftForm({
     draft: {
@@ -81,7 +78,7 @@ export function ActionPrompt({ target, subject }: Props): ReactNode {
   const alreadyRaisedCommand = useCommand(saveNote);
   const submitCommand = useSubmitCommand(form, (values) =>
     isNewAction
-      ? saveOnce(() => raiseAction(context, target, { ...values, id: actionId }))
+      ? saveOnce(() => raiseAction(context, subject, { ...values, id: actionId }))
       : saveNote(values.noActionNote),
   );
   // A failed submit scrolls only to a text input, so the footer repeats the other fields' errors.

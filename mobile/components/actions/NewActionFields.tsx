@@ -3,8 +3,6 @@ import type { RiskLevel } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
-import { findRecord } from '@/database/records';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import type { PromptValues } from '@/services/actions/actionForms';
 import { formatRelativeDate } from '@/services/dateFormats';
@@ -17,14 +15,17 @@ export function NewActionFields({ control }: { control: Control<PromptValues> })
   const now = useNow();
   const risk = useController({ control, name: 'riskLevelId' });
   const due = useController({ control, name: 'due' });
+  const defaultDue = useController({ control, name: 'defaultDue' });
   const photos = useController({ control, name: 'photos' });
-  const riskLevel = useLiveQuery(findRecord<'risk_levels'>, 'risk_levels', risk.field.value);
 
   /** The due date follows the risk until the user chooses another date. */
   function selectRiskLevel({ id, score }: RiskLevel): void {
-    const isDefaultDue = due.field.value === calculateActionDueDate(riskLevel?.score ?? null, now);
+    const riskDue = calculateActionDueDate(score, now);
     risk.field.onChange(id);
-    if (isDefaultDue) due.field.onChange(calculateActionDueDate(score, now));
+    if (due.field.value === defaultDue.field.value) {
+      due.field.onChange(riskDue);
+      defaultDue.field.onChange(riskDue);
+    }
   }
 
   return (
@@ -34,7 +35,9 @@ export function NewActionFields({ control }: { control: Control<PromptValues> })
         riskLevelId={risk.field.value}
         onSelect={selectRiskLevel}
         hint={
-          riskLevel ? `To be put right by ${formatRelativeDate(due.field.value, now)}` : undefined
+          risk.field.value
+            ? `To be put right by ${formatRelativeDate(due.field.value, now)}`
+            : undefined
         }
         errorMessage={risk.fieldState.error?.message}
       />

@@ -1,10 +1,8 @@
-import { formatCount } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import type { AssetChecklist } from '@/services/assets/assetChecklist';
 import { Banner } from '../ui/Banner';
-import { ProgressBar } from '../ui/ProgressBar';
 import { SearchField } from '../ui/SearchField';
-import { Text } from '../ui/Text';
+import { AssetProgress } from './AssetProgress';
 
 function getReadOnlyMessage({ job, isAssignee }: AssetChecklist): string {
   if (!isAssignee) return 'Only the engineer or team assigned to this job can mark its assets.';
@@ -20,8 +18,7 @@ interface Props {
 }
 
 export function AssetListHeader({ checklist, searchText, onSearchTextChange }: Props): ReactNode {
-  const { items, isEditable } = checklist;
-  const markedCount = items.filter((item) => item.check !== null).length;
+  const { job, items, isEditable } = checklist;
 
   return (
     <>
@@ -33,10 +30,7 @@ export function AssetListHeader({ checklist, searchText, onSearchTextChange }: P
             value={searchText}
             onChangeText={onSearchTextChange}
           />
-          <ProgressBar label="Assets marked" value={markedCount} maximum={items.length} />
-          <Text variant="secondary">
-            {markedCount} of {formatCount(items.length, 'asset')} marked
-          </Text>
+          <AssetProgress job={job} jobAssets={items} />
         </>
       )}
     </>

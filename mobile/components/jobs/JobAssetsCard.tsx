@@ -1,10 +1,11 @@
-import { formatCount } from '@fieldvouch/domain';
+import type { Job } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { selectJobAssets } from '@/services/assets/jobAssets';
+import { AssetProgress } from '../assets/AssetProgress';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -12,29 +13,18 @@ import { AssetResultPill } from './ResultPills';
 
 const MAX_LISTED_ASSET_COUNT = 5;
 
-export function JobAssetsCard({
-  jobId,
-  isEditable,
-}: {
-  jobId: string;
-  isEditable: boolean;
-}): ReactNode {
-  const jobAssets = useLiveQuery(selectJobAssets, jobId);
-  const checkCount = jobAssets.filter(({ check }) => check !== null).length;
+export function JobAssetsCard({ job, isEditable }: { job: Job; isEditable: boolean }): ReactNode {
+  const jobAssets = useLiveQuery(selectJobAssets, job);
   const unlistedCount = jobAssets.length - MAX_LISTED_ASSET_COUNT;
 
   return (
     <Card title="Assets">
-      <Text variant="secondary">
-        {jobAssets.length === 0
-          ? 'None recorded at this site for this task.'
-          : `${checkCount} of ${formatCount(jobAssets.length, 'asset')} marked`}
-      </Text>
+      <AssetProgress job={job} jobAssets={jobAssets} />
       {jobAssets.slice(0, MAX_LISTED_ASSET_COUNT).map(({ asset, check }) => (
         <View key={asset.id} style={styles.row}>
           <View style={styles.name}>
             <Text>{asset.name}</Text>
-            <Text variant="secondary">{asset.tag}</Text>
+            {asset.tag !== '' && <Text variant="secondary">{asset.tag}</Text>}
           </View>
           {check && <AssetResultPill result={check.result} />}
         </View>
@@ -45,7 +35,7 @@ export function JobAssetsCard({
           variant="secondary"
           icon="cube-outline"
           label={isEditable ? 'Check assets' : 'View assets'}
-          onPress={() => router.navigate(`/jobs/${jobId}/assets`)}
+          onPress={() => router.navigate(`/jobs/${job.id}/assets`)}
         />
       )}
     </Card>

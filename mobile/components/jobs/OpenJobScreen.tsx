@@ -48,7 +48,7 @@ export function OpenJobScreen({ details }: { details: JobDetails }): ReactNode {
                 />
               )}
             </Card>
-            <JobAssetsCard jobId={job.id} isEditable={isInProgress} />
+            <JobAssetsCard job={job} isEditable={isInProgress} />
             <SiteActionsHeader jobId={job.id} actionCount={siteActions.length} canRaiseAction />
           </>
         }

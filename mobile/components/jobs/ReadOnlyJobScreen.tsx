@@ -100,7 +100,7 @@ export function ReadOnlyJobScreen({
             <JobFactsCard details={details} />
             {certificate && <CertificateCard certificate={certificate} />}
             {!isJobOpen(job) && <JobSignatures details={details} />}
-            <JobAssetsCard jobId={job.id} isEditable={false} />
+            <JobAssetsCard job={job} isEditable={false} />
           </>
         }
       />

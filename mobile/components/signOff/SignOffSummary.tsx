@@ -15,7 +15,7 @@ import { WrapRow } from '../ui/WrapRow';
 
 function AssetSummary({ details }: { details: JobDetails }): ReactNode {
   const jobId = details.job.id;
-  const jobAssets = useLiveQuery(selectJobAssets, jobId);
+  const jobAssets = useLiveQuery(selectJobAssets, details.job);
   const { undecidedAssets } = useLiveQuery(findSubmitBlockers, details);
   const uncheckedCount = jobAssets.filter(({ check }) => check === null).length;
   const openAssetCheck = (): void => router.navigate(`/jobs/${jobId}/assets`);

@@ -15,6 +15,8 @@ export const promptValuesSchema = z.object({
   riskLevelId: z.string().nullable(),
   ownerUserId: z.string(),
   due: dateSchema,
+  /** The due date that the risk gave when it was chosen. `due` differs once the user changes it. */
+  defaultDue: dateSchema,
   photos: z.array(capturedPhotoSchema),
   noActionNote: textSchema,
 });
@@ -39,12 +41,14 @@ export function getDefaultPromptValues(
 ): PromptValues {
   const riskLevelId = subject.kind === 'step' ? subject.answer.riskLevelId : null;
   const riskScore = findRecord(database, 'risk_levels', riskLevelId)?.score ?? null;
+  const due = calculateActionDueDate(riskScore, clock.now());
   return {
     decision: 'action',
     description: describeSubject(subject),
     riskLevelId,
     ownerUserId: userId,
-    due: calculateActionDueDate(riskScore, clock.now()),
+    due,
+    defaultDue: due,
     photos: [],
     noActionNote: findNoActionNote(subject) ?? '',
   };

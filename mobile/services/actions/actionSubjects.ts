@@ -55,6 +55,14 @@ export function findActionSubject(
   return { ...source, kind: 'hazard' };
 }
 
+export function getSubjectTarget(subject: ActionSubject): ActionTarget {
+  return {
+    jobId: subject.job.id,
+    stepId: subject.kind === 'step' ? subject.step.id : undefined,
+    assetId: subject.kind === 'asset' ? subject.asset.id : undefined,
+  };
+}
+
 function describeAnswer({ step, answer }: StepFinding): string | null {
   if (step.answerKind === 'text') return answer.value;
   if (!isDecimal(answer.value)) return null;

@@ -1,5 +1,7 @@
 import { hasRole, isAssignee } from '@fieldvouch/domain';
 import type { Job, SessionUser } from '@fieldvouch/domain';
+import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
+import { jobs } from '@/database/schema';
 import type { ServiceContext } from '../context';
 import { UserFacingError } from '../errorMessages';
 import { getJobAccess, requireEditableJob } from '../jobs/jobAccess';
@@ -8,10 +10,10 @@ import type { LocalChange } from '../sync/recordChanges';
 import type { PromptValues } from './actionForms';
 import { createActionPhotoChanges } from './actionPhotos';
 import { findAction } from './actionQueries';
-import { findActionSubject } from './actionSubjects';
+import { findActionSubject, getSubjectTarget } from './actionSubjects';
 import type { ActionSubject, ActionTarget } from './actionSubjects';
 
-type NewAction = Omit<PromptValues, 'decision' | 'noActionNote'> & { id: string };
+type NewAction = Omit<PromptValues, 'decision' | 'defaultDue' | 'noActionNote'> & { id: string };
 
 export function canRaiseAction(user: SessionUser, job: Job): boolean {
   return isAssignee(user, job) || hasRole(user, 'supervisor');
@@ -42,36 +44,48 @@ function createDecisionChanges(
   return [{ table: 'step_answers', op: 'upsert', row }];
 }
 
-/** Works in any job status. Does nothing when the action `id` exists already. */
+/** Returns `subject` as it is stored now, or null when the user can no longer change it. */
+function findEditableSubject(
+  database: SqliteDatabase,
+  subject: ActionSubject,
+): ActionSubject | null {
+  const storedSubject = findActionSubject(database, getSubjectTarget(subject));
+  const isEditable =
+    storedSubject?.job.status === 'in_progress' &&
+    getJobAccess(database, subject.job.id) === 'assignee';
+  return isEditable ? storedSubject : null;
+}
+
+/**
+ * Saves an action on `subject` whatever has happened to its job, answer or check since it was read.
+ * Does nothing when the action `id` exists already.
+ */
 export function raiseAction(
   context: ServiceContext,
-  target: ActionTarget,
+  subject: ActionSubject,
   { photos, ...fields }: NewAction,
 ): void {
-  if (findAction(context.database, fields.id)) return;
+  const { database } = context;
+  const { job } = subject;
+  if (findAction(database, fields.id)) return;
 
-  // If a teammate has cleared the answer or check meanwhile, the action is saved as a hazard.
-  const subject =
-    findActionSubject(context.database, target) ??
-    findActionSubject(context.database, { jobId: target.jobId });
-  if (!subject) {
-    throw new UserFacingError(
-      'This was not saved, because the job is no longer on this phone. Tell your supervisor what you found.',
-    );
-  }
+  // The action needs its job's row, which a pull may have pruned. It is pruned again after the push.
+  database
+    .insert(jobs)
+    .values({ ...job, isRemoved: true })
+    .onConflictDoNothing()
+    .run();
   const row = {
     ...fields,
-    jobId: subject.job.id,
+    jobId: job.id,
     status: 'open' as const,
     stepAnswerId: subject.kind === 'step' ? subject.answer.id : null,
     stepKey: subject.kind === 'step' ? subject.step.stepKey : null,
     assetId: subject.kind === 'asset' ? subject.asset.id : null,
   };
-  const isJobEditable =
-    subject.job.status === 'in_progress' &&
-    getJobAccess(context.database, row.jobId) === 'assignee';
-  const decisionChanges = isJobEditable
-    ? createDecisionChanges(subject, { noActionNote: null, riskLevelId: row.riskLevelId })
+  const editableSubject = findEditableSubject(database, subject);
+  const decisionChanges = editableSubject
+    ? createDecisionChanges(editableSubject, { noActionNote: null, riskLevelId: row.riskLevelId })
     : [];
   recordChanges(context, [
     ...decisionChanges,

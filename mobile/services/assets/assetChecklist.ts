@@ -32,7 +32,7 @@ export function findAssetChecklist(database: SqliteDatabase, jobId: string): Ass
 
   const { job } = details;
   const undecidedAssetIds = findUndecidedAssetChecks(details).map((check) => check.assetId);
-  const items = selectJobAssets(database, jobId).map(({ asset, check }) => ({
+  const items = selectJobAssets(database, job).map(({ asset, check }) => ({
     asset,
     check,
     photos: details.photos.filter((photo) => photo.assetCheckId === check?.id),

@@ -1,7 +1,8 @@
-import type { Asset, AssetCheck } from '@fieldvouch/domain';
+import { isJobOpen } from '@fieldvouch/domain';
+import type { Asset, AssetCheck, Job } from '@fieldvouch/domain';
 import { eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
-import { findRecord, selectRecords } from '@/database/records';
+import { selectRecords } from '@/database/records';
 import { assetChecks, assets } from '@/database/schema';
 import { matchesSearch } from '../search';
 
@@ -33,14 +34,11 @@ function compareJobAssets({ asset: left }: JobAsset, { asset: right }: JobAsset)
 }
 
 /**
- * Returns the active assets of the job's task type at its site, and any other asset that the job
- * has checked, sorted by name and tag.
+ * Returns the assets that the site has now for the job's task type, and any other asset that the
+ * job has checked, sorted by name and tag.
  */
-export function selectJobAssets(database: SqliteDatabase, jobId: string): JobAsset[] {
-  const job = findRecord(database, 'jobs', jobId);
-  if (!job) return [];
-
-  const checks = selectRecords(database, 'asset_checks', eq(assetChecks.jobId, jobId));
+export function selectSiteAssetChecks(database: SqliteDatabase, job: Job): JobAsset[] {
+  const checks = selectRecords(database, 'asset_checks', eq(assetChecks.jobId, job.id));
   const checksByAssetId = new Map(checks.map((check) => [check.assetId, check]));
   return selectRecords(database, 'assets', eq(assets.siteId, job.siteId))
     .map((asset) => ({ asset, check: checksByAssetId.get(asset.id) ?? null }))
@@ -49,4 +47,10 @@ export function selectJobAssets(database: SqliteDatabase, jobId: string): JobAss
         check !== null || (asset.taskTypeId === job.taskTypeId && asset.archivedAt === null),
     )
     .sort(compareJobAssets);
+}
+
+/** A signed-off job has only the assets that it checked, because the site's list changes later. */
+export function selectJobAssets(database: SqliteDatabase, job: Job): JobAsset[] {
+  const jobAssets = selectSiteAssetChecks(database, job);
+  return isJobOpen(job) ? jobAssets : jobAssets.filter(({ check }) => check !== null);
 }

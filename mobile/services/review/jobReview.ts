@@ -5,7 +5,7 @@ import { findJobCertificate, findJobDetails } from '@/database/queries/jobs';
 import type { JobDetails } from '@/database/queries/jobs';
 import { compareNames, selectSteps } from '@/database/queries/setup';
 import { getRecord, selectRecords } from '@/database/records';
-import { selectJobAssets } from '../assets/jobAssets';
+import { selectSiteAssetChecks } from '../assets/jobAssets';
 import type { JobAsset } from '../assets/jobAssets';
 import type { ServiceContext } from '../context';
 import { listFindings } from './findings';
@@ -27,7 +27,7 @@ export function findJobReview(database: SqliteDatabase, jobId: string): JobRevie
   if (!details) return null;
   const certificate = findJobCertificate(database, jobId);
   // An approved job does not list unchecked assets, which may have been added to the site since.
-  const jobAssets = selectJobAssets(database, jobId).filter(
+  const jobAssets = selectSiteAssetChecks(database, details.job).filter(
     ({ check }) => check !== null || details.job.approvedAt === null,
   );
   return addFindings(database, { ...details, jobAssets, certificate });

@@ -113,6 +113,16 @@ describe('action prompt for a step', () => {
     expect(screen.getByText('Due today')).toBeOnTheScreen();
   });
 
+  it('takes the due date from a risk that is chosen the day after the prompt opened', async () => {
+    await renderPrompt();
+    jest.setSystemTime(new Date('2027-03-11T09:00:00.000Z'));
+    await advanceTime(30_000);
+
+    await pressControl('radio', 'Critical');
+
+    expect(screen.getByText('Due tomorrow')).toBeOnTheScreen();
+  });
+
   it('creates one action on a double tap', async () => {
     await renderPrompt();
     await pressControl('radio', 'Low');

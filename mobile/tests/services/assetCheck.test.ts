@@ -19,8 +19,9 @@ import { raiseAction, saveNoActionNote } from '@/services/actions/raiseAction';
 import { addAsset } from '@/services/assets/addAsset';
 import { findAssetChecklist, isAssetUndecided } from '@/services/assets/assetChecklist';
 import { addAssetPhoto, clearAssetCheck, markAsset } from '@/services/assets/assetChecks';
-import { matchesAssetSearch, selectJobAssets } from '@/services/assets/jobAssets';
+import { matchesAssetSearch } from '@/services/assets/jobAssets';
 import { captureTestPhoto } from '../support/capturedPhotos';
+import { completeJob } from '../support/phoneOperations';
 import { createTestPhone, signInOnPhone } from '../support/testPhone';
 
 const server = new InMemoryServer();
@@ -52,7 +53,7 @@ beforeEach(async () => {
 });
 
 function listTags(database = phone.database, jobId = job.id) {
-  return selectJobAssets(database, jobId).map(({ asset }) => asset.tag);
+  return findAssetChecklist(database, jobId).items.map(({ asset }) => asset.tag);
 }
 
 async function pushAndSync(client, items) {
@@ -60,7 +61,7 @@ async function pushAndSync(client, items) {
   await phone.syncAll();
 }
 
-describe('selectJobAssets', () => {
+describe('asset list', () => {
   it('sorts the numbers in tags by value', () => {
     addAsset(phone.context, createSiteAssetRow({ tag: 'CAL-10' }));
     addAsset(phone.context, createSiteAssetRow({ tag: 'CAL-2' }));
@@ -88,6 +89,15 @@ describe('selectJobAssets', () => {
     markAsset(phone.context, reference, 'checked');
 
     await pushAndSync(organisation.admin, [createDeleteItem('assets', calorifier)]);
+
+    expect(listTags()).toEqual(['CAL-01']);
+  });
+
+  it('of a submitted job omits an asset that is added to the site later', async () => {
+    markAsset(phone.context, reference, 'checked');
+    await completeJob(phone, job);
+
+    addAsset(phone.context, createSiteAssetRow({ tag: 'CAL-02' }));
 
     expect(listTags()).toEqual(['CAL-01']);
   });
@@ -128,12 +138,10 @@ describe('markAsset', () => {
 
   it('needs no further decision once an action is raised on the asset', () => {
     markAsset(phone.context, reference, 'defective');
-    const values = getDefaultPromptValues(
-      phone.context,
-      findActionSubject(phone.database, reference),
-    );
+    const subject = findActionSubject(phone.database, reference);
+    const values = getDefaultPromptValues(phone.context, subject);
 
-    raiseAction(phone.context, reference, { ...values, id: randomUUID() });
+    raiseAction(phone.context, subject, { ...values, id: randomUUID() });
 
     expect(isCalorifierUndecided()).toBe(false);
   });

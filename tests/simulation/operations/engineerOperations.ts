@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { OPEN_JOB_STATUSES } from '@fieldvouch/domain';
 import { findJobDetails } from '@/database/queries/jobs';
+import { findActionSubject } from '@/services/actions/actionSubjects';
 import { raiseAction } from '@/services/actions/raiseAction';
 import { closeAction } from '@/services/actions/updateAction';
 import { addAssetPhoto, clearAssetCheck, markAsset } from '@/services/assets/assetChecks';
@@ -90,7 +91,7 @@ export const engineerOperations = {
       due: '2027-04-01',
       photos: [await capturePhoto(phone)],
     };
-    raiseAction(phone.context, { jobId: job.id }, action);
+    raiseAction(phone.context, findActionSubject(phone.database, { jobId: job.id }), action);
   },
 
   async closeAction(phone, { targetIndex }) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActionPrompt } from '@/components/actions/ActionPrompt';
 import { UnavailableScreen } from '@/components/layout/UnavailableScreen';
-import { useAccount } from '@/hooks/useAccount';
+import { getAccount } from '@/database/queries/account';
 import { useServiceContext } from '@/hooks/useSession';
 import { findActionSubject } from '@/services/actions/actionSubjects';
 import type { ActionTarget } from '@/services/actions/actionSubjects';
@@ -12,9 +12,9 @@ import { canRaiseAction } from '@/services/actions/raiseAction';
 export default function RaiseActionScreen(): ReactNode {
   const target = useLocalSearchParams<ActionTarget>();
   const { database } = useServiceContext();
-  const { user } = useAccount();
   // Read once, so that a pull cannot replace the form while the user is typing.
   const [subject] = useState(() => findActionSubject(database, target));
+  const [{ user }] = useState(() => getAccount(database));
 
   if (!subject) {
     return (
@@ -32,5 +32,5 @@ export default function RaiseActionScreen(): ReactNode {
       />
     );
   }
-  return <ActionPrompt target={target} subject={subject} />;
+  return <ActionPrompt subject={subject} />;
 }
