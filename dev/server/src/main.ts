@@ -1,7 +1,9 @@
 import fastifyCors from '@fastify/cors';
 import { runCommand } from '@fieldvouch/server/command';
+import { findPortalUrl } from '@fieldvouch/server/portal/customers';
 import { closeOnSignal, createServer } from '@fieldvouch/server/server';
 import { createDatabaseIfAbsent } from './databases';
+import { DEMO_PORTAL_CUSTOMER } from './demo/demoData';
 import { DEMO_PASSWORD, DEMO_USERS } from './demo/logins';
 import { seedDemoOrganisation } from './demo/seedDemoOrganisation';
 import { readDevelopmentConfig } from './environment';
@@ -16,11 +18,13 @@ await runCommand(async () => {
     origin: PREVIEW_ORIGIN_PATTERN,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
   });
-  await seedDemoOrganisation(dependencies);
+  const orgId = await seedDemoOrganisation(dependencies);
+  const portalUrl = await findPortalUrl(dependencies, orgId, DEMO_PORTAL_CUSTOMER);
   closeOnSignal(app);
   await app.listen({ host: config.host, port: config.port });
 
   console.log(`API ready at ${config.publicUrl}`);
+  if (portalUrl) console.log(`Portal of ${DEMO_PORTAL_CUSTOMER}: ${portalUrl}`);
   console.log(`Test logins, all with the password ${DEMO_PASSWORD}:`);
   for (const { email, displayName, role } of Object.values(DEMO_USERS)) {
     console.log(`  ${email.padEnd(28)} ${role.padEnd(11)} ${displayName}`);

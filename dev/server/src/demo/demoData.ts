@@ -8,7 +8,20 @@ export type RegimeKey = keyof typeof regimes;
 export const DEMO_TEAMS = { waterTeam: 'Water hygiene', fireTeam: 'Fire safety' };
 export type AssigneeKey = keyof typeof DEMO_TEAMS | 'engineer' | 'secondEngineer';
 
+export type ContractKey =
+  | 'riversideWater'
+  | 'riversideDoors'
+  | 'kingsmeadLighting'
+  | 'kingsmeadWater'
+  | 'schoolWater'
+  | 'schoolLighting'
+  | 'depotLadders';
+
+/** The customer whose portal link the dev server prints. */
+export const DEMO_PORTAL_CUSTOMER = 'Avonside Housing';
+
 export interface DemoContract {
+  key: ContractKey;
   regime: RegimeKey;
   assignee: AssigneeKey;
   /** The next open job is due this many days from today. A negative value makes it overdue. */
@@ -30,12 +43,13 @@ export interface DemoSite {
 export const DEMO_SITES: DemoSite[] = [
   {
     name: 'Riverside Court',
-    customerName: 'Avonside Housing',
+    customerName: DEMO_PORTAL_CUSTOMER,
     address: '12 Mill Lane, Bristol BS3 4QT',
     lat: 51.4431,
     lng: -2.5969,
     contracts: [
       {
+        key: 'riversideWater',
         regime: 'legionella',
         assignee: 'engineer',
         dueInDays: 0,
@@ -48,6 +62,7 @@ export const DEMO_SITES: DemoSite[] = [
         ],
       },
       {
+        key: 'riversideDoors',
         regime: 'fireDoors',
         assignee: 'fireTeam',
         dueInDays: 6,
@@ -61,12 +76,13 @@ export const DEMO_SITES: DemoSite[] = [
   },
   {
     name: 'Kingsmead House',
-    customerName: 'Avonside Housing',
+    customerName: DEMO_PORTAL_CUSTOMER,
     address: '4 Orchard Row, Bath BA1 2AF',
     lat: 51.3808,
     lng: -2.3652,
     contracts: [
       {
+        key: 'kingsmeadLighting',
         regime: 'emergencyLighting',
         assignee: 'fireTeam',
         dueInDays: -2,
@@ -78,6 +94,7 @@ export const DEMO_SITES: DemoSite[] = [
         ],
       },
       {
+        key: 'kingsmeadWater',
         regime: 'legionella',
         assignee: 'waterTeam',
         dueInDays: 1,
@@ -94,6 +111,7 @@ export const DEMO_SITES: DemoSite[] = [
     lng: -3.0011,
     contracts: [
       {
+        key: 'schoolWater',
         regime: 'legionella',
         assignee: 'waterTeam',
         dueInDays: 3,
@@ -104,6 +122,7 @@ export const DEMO_SITES: DemoSite[] = [
         ],
       },
       {
+        key: 'schoolLighting',
         regime: 'emergencyLighting',
         assignee: 'secondEngineer',
         dueInDays: 4,
@@ -120,6 +139,7 @@ export const DEMO_SITES: DemoSite[] = [
     lng: -2.6994,
     contracts: [
       {
+        key: 'depotLadders',
         regime: 'ladders',
         assignee: 'secondEngineer',
         dueInDays: 0,

@@ -2,15 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import { STANDARD_RISK_LEVELS } from '@fieldvouch/domain';
 import { createUpsertItem } from '@fieldvouch/fakes';
-import type { ItemFixture } from '@fieldvouch/fakes';
 import { users } from '@fieldvouch/server/database/schema/index';
 import type { Dependencies } from '@fieldvouch/server/dependencies';
 import { createOrganisation } from '@fieldvouch/server/setup/createOrganisation';
 import { createUser } from '@fieldvouch/server/setup/createUser';
-import { processPush } from '@fieldvouch/server/sync/push';
+import { extendSchedules } from '@fieldvouch/server/worker/extendSchedules';
+import { subDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
+import { createDemoActor } from './demoActor';
+import type { DemoActor } from './demoActor';
 import { DEMO_TEAMS } from './demoData';
-import { createDemoItems } from './demoItems';
+import { createContractRecords, createDemoItems } from './demoItems';
+import { replayHistory } from './history/replayHistory';
+import { HISTORY_DAY_COUNT } from './history/visits';
 import { DEMO_PASSWORD, DEMO_USERS } from './logins';
 
 const DEMO_ORGANISATION = {
@@ -22,63 +26,51 @@ const DEMO_ORGANISATION = {
   adminPassword: DEMO_PASSWORD,
 };
 
-async function pushDemoItems(
-  dependencies: Dependencies,
-  orgId: string,
-  userId: string,
-  items: ItemFixture[],
-): Promise<void> {
-  const recordedAt = dependencies.clock.now().toISOString();
-  const stampedItems = items.map((item) => ({ ...item, recordedAt }));
-  const { conflicts } = await processPush(
-    dependencies,
-    { orgId, user: { id: userId } },
-    stampedItems,
-  );
-  if (conflicts.length > 0)
-    throw new Error(`Demo items were rejected: ${JSON.stringify(conflicts)}`);
-}
-
-/** Creates the demo organisation through the production code, unless it already exists. */
-export async function seedDemoOrganisation(dependencies: Dependencies): Promise<void> {
+async function createDemoOrganisation(dependencies: Dependencies): Promise<string> {
   const { database, clock } = dependencies;
-  if ((await database.$count(users, eq(users.email, DEMO_USERS.admin.email))) > 0) return;
+  const now = new TZDate(clock.now(), DEMO_ORGANISATION.timeZone);
+  const setupTime = subDays(clock.now(), HISTORY_DAY_COUNT);
+  const { orgId, adminId } = await createOrganisation(database, DEMO_ORGANISATION, setupTime);
+  const admin = await createDemoActor(dependencies, adminId);
 
-  const now = clock.now();
-  const { orgId, adminId } = await createOrganisation(database, DEMO_ORGANISATION, now);
   const waterTeamId = randomUUID();
   const fireTeamId = randomUUID();
-  await pushDemoItems(dependencies, orgId, adminId, [
+  const riskLevels = STANDARD_RISK_LEVELS.map((level) => ({ id: randomUUID(), ...level }));
+  await admin.pushItems(setupTime, [
     createUpsertItem('teams', { id: waterTeamId, name: DEMO_TEAMS.waterTeam }),
     createUpsertItem('teams', { id: fireTeamId, name: DEMO_TEAMS.fireTeam }),
-    ...STANDARD_RISK_LEVELS.map((level) =>
-      createUpsertItem('risk_levels', { id: randomUUID(), ...level }),
-    ),
+    ...riskLevels.map((riskLevel) => createUpsertItem('risk_levels', riskLevel)),
   ]);
 
-  const createDemoUser = (userKey: keyof typeof DEMO_USERS, teamIds: string[]): Promise<string> =>
-    createUser(
-      database,
-      { ...DEMO_USERS[userKey], teamIds, password: DEMO_PASSWORD },
-      { orgId, createdBy: adminId, now },
-    );
-  await createDemoUser('supervisor', []);
-  const assignments = {
-    engineer: {
-      assigneeUserId: await createDemoUser('engineer', [waterTeamId, fireTeamId]),
-      assigneeTeamId: null,
-    },
-    secondEngineer: {
-      assigneeUserId: await createDemoUser('secondEngineer', [fireTeamId]),
-      assigneeTeamId: null,
-    },
+  async function addUser(userKey: keyof typeof DEMO_USERS, teamIds: string[]): Promise<DemoActor> {
+    const profile = { ...DEMO_USERS[userKey], teamIds, password: DEMO_PASSWORD };
+    const origin = { orgId, createdBy: adminId, now: setupTime };
+    return createDemoActor(dependencies, await createUser(database, profile, origin));
+  }
+  const actors = {
+    supervisor: await addUser('supervisor', []),
+    engineer: await addUser('engineer', [waterTeamId, fireTeamId]),
+    secondEngineer: await addUser('secondEngineer', [fireTeamId]),
+  };
+  const contracts = createContractRecords({
+    engineer: { assigneeUserId: actors.engineer.user.id, assigneeTeamId: null },
+    secondEngineer: { assigneeUserId: actors.secondEngineer.user.id, assigneeTeamId: null },
     waterTeam: { assigneeUserId: null, assigneeTeamId: waterTeamId },
     fireTeam: { assigneeUserId: null, assigneeTeamId: fireTeamId },
-  };
-  await pushDemoItems(
-    dependencies,
-    orgId,
-    adminId,
-    createDemoItems(assignments, new TZDate(now, DEMO_ORGANISATION.timeZone)),
-  );
+  });
+  await admin.pushItems(setupTime, createDemoItems(contracts, now));
+
+  await replayHistory({ actors, contracts, riskLevels, now });
+  // The schedules were saved at setupTime, so their coming jobs are the daily task's to generate.
+  await extendSchedules(dependencies);
+  return orgId;
+}
+
+/** Creates the demo organisation through the production code, unless it exists. Returns its id. */
+export async function seedDemoOrganisation(dependencies: Dependencies): Promise<string> {
+  const [admin] = await dependencies.database
+    .select({ orgId: users.orgId })
+    .from(users)
+    .where(eq(users.email, DEMO_USERS.admin.email));
+  return admin?.orgId ?? createDemoOrganisation(dependencies);
 }
