@@ -52,7 +52,7 @@ export function selectFailedEntries(database: SqliteDatabase, condition?: SQL): 
 }
 
 /** Returns the entries that the next push sends: those pending, and those queued for a retry. */
-export function selectSendableEntries(database: SqliteDatabase, limit?: number): OutboxEntry[] {
+export function selectSendableEntries(database: SqliteDatabase, limit: number): OutboxEntry[] {
   return selectEntries(database, isSendable, limit);
 }
 
@@ -60,8 +60,8 @@ export function countSendableEntries(database: SqliteDatabase): number {
   return database.select({ value: count() }).from(outbox).where(isSendable).get()?.value ?? 0;
 }
 
-export function hasEntryForRow(database: SqliteDatabase, rowId: string): boolean {
-  return selectEntries(database, eq(outbox.rowId, rowId), 1).length > 0;
+export function selectEntriesOfRows(database: SqliteDatabase, rowIds: string[]): OutboxEntry[] {
+  return selectEntries(database, matchAnyValue(outbox.rowId, rowIds));
 }
 
 export function deleteEntries(database: SqliteDatabase, entries: OutboxEntry[]): void {

@@ -3,8 +3,8 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import {
   deleteEntries,
-  hasEntryForRow,
   matchEntries,
+  selectEntriesOfRows,
   selectFailedEntries,
   selectPendingUploads,
 } from '@/database/queries/outbox';
@@ -28,7 +28,8 @@ export function retryWork(context: ServiceContext, syncEngine: SyncEngine): Prom
 
 /** A pull restores a row that the server has. No pull would remove any other row. */
 function deleteLocalOnlyRow(database: SqliteDatabase, { table, row }: PushItem): void {
-  if (isRecordPulled(database, table, row.id) || hasEntryForRow(database, row.id)) return;
+  if (isRecordPulled(database, table, row.id)) return;
+  if (selectEntriesOfRows(database, [row.id]).length > 0) return;
   database.delete(RECORD_TABLES[table]).where(eq(RECORD_TABLES[table].id, row.id)).run();
   if (table === 'task_types') {
     database.delete(stepTemplates).where(eq(stepTemplates.taskTypeId, row.id)).run();

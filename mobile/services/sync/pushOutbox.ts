@@ -13,6 +13,7 @@ import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import { runTransaction } from '../context';
 import type { ServiceContext } from '../context';
+import { canOverwriteOnRepeat } from './itemReplacement';
 import type { SyncProgress } from './progress';
 import { savePushResponse } from './savePushResponse';
 
@@ -26,6 +27,8 @@ function selectNextBatch(database: SqliteDatabase, maxItemCount: number): Outbox
   for (const entry of selectSendableEntries(database, maxItemCount)) {
     jsonLength += JSON.stringify(entry.item).length;
     if (batch.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) break;
+    // Any request can be repeated, so such an entry waits until the earlier one is answered.
+    if (batch.some(({ item }) => canOverwriteOnRepeat(item, entry.item))) break;
     batch.push(entry);
   }
   return batch;

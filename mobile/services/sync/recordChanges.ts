@@ -7,6 +7,7 @@ import { runTransaction } from '../context';
 import type { ServiceContext } from '../context';
 import { enqueueUpload } from '../photos/uploadQueue';
 import { applyItem } from './applyItem';
+import { isEditedAgainBy } from './itemReplacement';
 import { deleteReplacedFailures } from './replacedFailures';
 
 type PickChangeFields<Item> = Item extends PushItemInput
@@ -43,13 +44,12 @@ function enqueueOutboxItem(
   { autosaveKey }: RecordOptions,
 ): void {
   if (autosaveKey !== undefined) deleteReplacedAutosave(database, item, autosaveKey);
-  if (item.table === 'step_answers' || item.table === 'asset_checks') {
-    deleteReplacedFailures(database, item);
-  }
-  database
+  const entries = database
     .insert(outbox)
     .values({ item, rowId: item.row.id, jobId: getItemJobId(item), autosaveKey })
-    .run();
+    .returning()
+    .all();
+  deleteReplacedFailures(database, entries, isEditedAgainBy);
 }
 
 /**

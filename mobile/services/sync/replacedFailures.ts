@@ -1,49 +1,23 @@
-import { getItemJobId } from '@fieldvouch/domain';
-import type { JobStatus, PushItem, SignatureKind } from '@fieldvouch/domain';
-import { and, eq, lt } from 'drizzle-orm';
+import type { PushItem } from '@fieldvouch/domain';
+import { or } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { deleteEntries, selectFailedEntries } from '@/database/queries/outbox';
+import type { OutboxEntry } from '@/database/queries/outbox';
+import { matchAnyValue } from '@/database/records';
 import { outbox } from '@/database/schema';
 
-const SIGNED_STATUSES: Record<SignatureKind, JobStatus> = {
-  engineer: 'submitted',
-  approver: 'approved',
-};
-
-function getTransitionStatus({ table, op, row }: PushItem): JobStatus | undefined {
-  return table === 'jobs' && op === 'upsert' ? row.status : undefined;
-}
-
-/**
- * Returns true when `laterItem` redoes `failedItem`, which belongs to the same job: it changes the
- * same answer, asset check or photo, or repeats the transition that `failedItem` made or signed.
- */
-function isReplacedBy(failedItem: PushItem, laterItem: PushItem): boolean {
-  switch (failedItem.table) {
-    case 'step_answers':
-    case 'asset_checks':
-    case 'photos':
-      return laterItem.row.id === failedItem.row.id;
-    case 'signatures':
-      return getTransitionStatus(laterItem) === SIGNED_STATUSES[failedItem.row.kind];
-    default: {
-      const status = getTransitionStatus(failedItem);
-      return status !== undefined && getTransitionStatus(laterItem) === status;
-    }
-  }
-}
-
-/** Deletes the failed entries that `item` replaces. `sequence` is its position in the outbox. */
+/** Deletes each failed entry that one of `entries` follows in the outbox and replaces. */
 export function deleteReplacedFailures(
   database: SqliteDatabase,
-  item: PushItem,
-  sequence = Number.MAX_SAFE_INTEGER,
+  entries: OutboxEntry[],
+  isReplacedBy: (item: PushItem, laterItem: PushItem) => boolean,
 ): void {
-  const jobId = getItemJobId(item);
-  if (jobId === null) return;
+  const rowIds = entries.map((entry) => entry.rowId);
   const replacedEntries = selectFailedEntries(
     database,
-    and(eq(outbox.jobId, jobId), lt(outbox.sequence, sequence)),
-  ).filter((entry) => isReplacedBy(entry.item, item));
+    or(matchAnyValue(outbox.rowId, rowIds), matchAnyValue(outbox.jobId, rowIds)),
+  ).filter(({ sequence, item }) =>
+    entries.some((entry) => entry.sequence > sequence && isReplacedBy(item, entry.item)),
+  );
   if (replacedEntries.length > 0) deleteEntries(database, replacedEntries);
 }

@@ -1,34 +1,30 @@
-import type { Conflict, PushResponse } from '@fieldvouch/domain';
+import type { PushResponse } from '@fieldvouch/domain';
 import { eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
-import { deleteEntries, selectFailedEntries } from '@/database/queries/outbox';
+import { deleteEntries, selectEntriesOfRows } from '@/database/queries/outbox';
 import type { OutboxEntry } from '@/database/queries/outbox';
 import { outbox } from '@/database/schema';
 import { dequeueUpload } from '../photos/uploadQueue';
+import { canOverwriteOnRepeat, isEditedAgainBy, isTransitionRepeatedBy } from './itemReplacement';
 import { deleteReplacedFailures } from './replacedFailures';
 
-function saveConflicts(
-  database: SqliteDatabase,
-  batch: OutboxEntry[],
-  conflicts: Conflict[],
-): void {
-  const conflictsById = new Map(conflicts.map((conflict) => [conflict.id, conflict]));
-  for (const { item, sequence } of batch) {
-    const conflict = conflictsById.get(item.id);
-    if (!conflict) continue;
+function saveRejectedEntries(database: SqliteDatabase, rejectedEntries: OutboxEntry[]): void {
+  for (const { sequence, conflict } of rejectedEntries) {
     database
       .update(outbox)
       .set({ conflict, lastError: null, isRetryQueued: false })
       .where(eq(outbox.sequence, sequence))
       .run();
   }
+  const rowIds = rejectedEntries.map((entry) => entry.rowId);
+  deleteReplacedFailures(database, selectEntriesOfRows(database, rowIds), canOverwriteOnRepeat);
 }
 
 function deleteAcceptedEntries(database: SqliteDatabase, acceptedEntries: OutboxEntry[]): void {
   deleteEntries(database, acceptedEntries);
-  const failedJobIds = new Set(selectFailedEntries(database).map((entry) => entry.jobId));
-  for (const { item, jobId, sequence } of acceptedEntries) {
-    if (failedJobIds.has(jobId)) deleteReplacedFailures(database, item, sequence);
+  deleteReplacedFailures(database, acceptedEntries, isEditedAgainBy);
+  deleteReplacedFailures(database, acceptedEntries, isTransitionRepeatedBy);
+  for (const { item } of acceptedEntries) {
     // The file stays queued until now, because the server still needs it if it rejects the delete.
     if (item.table === 'photos' && item.op === 'delete') dequeueUpload(database, item.row.id);
   }
@@ -41,7 +37,12 @@ export function savePushResponse(
   response: PushResponse,
 ): void {
   const acceptedIds = new Set(response.acceptedIds);
+  const conflictsById = new Map(response.conflicts.map((conflict) => [conflict.id, conflict]));
   const acceptedEntries = batch.filter((entry) => acceptedIds.has(entry.item.id));
-  saveConflicts(database, batch, response.conflicts);
+  const rejectedEntries = batch.flatMap((entry) => {
+    const conflict = conflictsById.get(entry.item.id);
+    return conflict ? { ...entry, conflict } : [];
+  });
+  saveRejectedEntries(database, rejectedEntries);
   deleteAcceptedEntries(database, acceptedEntries);
 }
