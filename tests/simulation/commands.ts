@@ -22,6 +22,10 @@ async function applyFault({ server }, request, fault) {
     await server.crashBeforeCommit(request);
     return 'lost_request';
   }
+  if (fault === 'server_error_after_commit') {
+    await server.handleRequest(request);
+    return 'server_error';
+  }
   if (fault === 'revoked_token') {
     await server.injectRequest({ ...request, method: 'POST', url: '/auth/signout', body: {} });
     return null;
@@ -35,6 +39,7 @@ function runSync(world, phone, { isRetry, requests }) {
     phone.device.network.selectFault = async (request) => {
       const { fault = null, concurrentOperation } = remainingRequests.shift() ?? {};
       if (concurrentOperation) await runOperation(world, phone, concurrentOperation).catch(reject);
+      if (fault && request.url === '/sync/push') world.coverage.pushFaults.add(fault);
       if (fault !== 'app_killed') return applyFault(world, request, fault);
 
       // The server handles the request. The app that sent it never resumes, and a new one starts.

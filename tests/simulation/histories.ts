@@ -3,17 +3,18 @@ import { engineerOperations } from './operations/engineerOperations';
 import { supervisorOperations } from './operations/supervisorOperations';
 import { worldEvents } from './operations/worldEvents';
 
-const faultArbitrary = constantFrom(
+export const FAULTS = [
   'lost_response',
   'lost_request',
   'duplicate_request',
   'timeout',
   'server_error',
+  'server_error_after_commit',
   'captive_portal',
   'revoked_token',
   'app_killed',
   'server_crash',
-);
+];
 
 function createPlainRecord(model) {
   return record(model, { noNullPrototype: true });
@@ -27,7 +28,7 @@ function createPhoneCommandArbitrary(phoneNames, operationNames) {
   });
   // `requests[n]` decides what happens to the nth request of the sync. Later ones succeed.
   const request = createPlainRecord({
-    fault: option(faultArbitrary, { freq: 2 }),
+    fault: option(constantFrom(...FAULTS), { freq: 2 }),
     concurrentOperation: oneof({ weight: 3, arbitrary: constant(null) }, operation),
   });
   const sync = createPlainRecord({
@@ -37,12 +38,12 @@ function createPhoneCommandArbitrary(phoneNames, operationNames) {
   return createPlainRecord({
     phoneName: constantFrom(...phoneNames),
     syncBefore: option(sync, { freq: 2 }),
-    operations: array(operation, { maxLength: 4 }),
+    operations: array(operation, { maxLength: 5 }),
     syncAfter: option(sync, { freq: 3 }),
   });
 }
 
-// Names are repeated to weight them, so that most histories reach a second submission.
+// Names are repeated to weight them, so that more histories reach a second submission.
 const engineerCommand = createPhoneCommandArbitrary(
   ['engineer', 'teammate', 'engineer', 'teammate', 'soloEngineer'],
   [...Object.keys(engineerOperations), 'answerStep', 'finishJob'],
@@ -65,5 +66,5 @@ export const historyArbitrary = array(
     { weight: 3, arbitrary: supervisorCommand },
     { weight: 1, arbitrary: eventCommand },
   ),
-  { maxLength: 40, size: 'max' },
+  { minLength: 15, maxLength: 35, size: 'max' },
 );

@@ -18,7 +18,7 @@ export const STEPS = [
  * Returns an organisation with two engineers in a team, one outside it and a supervisor, each
  * signed in on a phone. It has few jobs and steps, so that users often change the same row.
  */
-export async function createWorld(server) {
+export async function createWorld(server, coverage) {
   server.clock.setTime(TEST_NOW);
   const organisation = await createTestOrganisation(server.testServer);
   const { orgId, admin, engineer, teammate, supervisor, site, team } = organisation;
@@ -43,6 +43,7 @@ export async function createWorld(server) {
 
   return {
     server,
+    coverage,
     organisation,
     taskType,
     asset,

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { findJobDetails, selectJobSummaries } from '@/database/queries/jobs';
 import { selectRecords } from '@/database/records';
 import { jobs } from '@/database/schema';
@@ -18,6 +18,14 @@ export function chooseValue(candidates, index) {
 export function chooseJob({ database }, statuses, index) {
   const { job } = chooseValue(selectJobSummaries(database, inArray(jobs.status, statuses)), index);
   return findJobDetails(database, job.id);
+}
+
+/** Returns an answer of a job that is in progress. */
+export function chooseAnswer({ database }, index) {
+  const answers = selectJobSummaries(database, eq(jobs.status, 'in_progress'))
+    .flatMap(({ job }) => findJobDetails(database, job.id).outcomes)
+    .flatMap(({ answer }) => answer ?? []);
+  return chooseValue(answers, index);
 }
 
 export function chooseOpenAction({ database }, index) {

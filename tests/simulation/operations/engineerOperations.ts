@@ -12,7 +12,7 @@ import { discardFailedWork } from '@/services/sync/failedWork';
 import { selectWorkGroups } from '@/services/sync/unsyncedWork';
 import { capturePhoto, signOffJob } from '@/tests/support/phoneOperations';
 import { getAnswerValues } from '../invariants/submissions';
-import { chooseJob, chooseOpenAction, chooseValue } from './choices';
+import { chooseAnswer, chooseJob, chooseOpenAction, chooseValue } from './choices';
 
 const VALUES_BY_ANSWER_KIND = { passfail: ['pass', 'na', 'fail'], number: ['52', '49.5', '-3'] };
 
@@ -44,8 +44,14 @@ export const engineerOperations = {
     }
   },
 
-  async clearAnswer(phone, choice) {
-    clearStepAnswer(phone.context, await openStep(phone, choice));
+  clearAnswer(phone, choice) {
+    clearStepAnswer(phone.context, chooseAnswer(phone, choice.valueIndex));
+  },
+
+  clearAndRepeatAnswer(phone, choice) {
+    const answer = chooseAnswer(phone, choice.valueIndex);
+    clearStepAnswer(phone.context, answer);
+    saveStepAnswer(phone.context, answer, { value: answer.value, note: 'Checked again' });
   },
 
   async photographStep(phone, choice) {

@@ -4,9 +4,11 @@ import { STEPS } from '../world';
 
 const DAY_MS = 24 * 60 * 60_000;
 
-/** What happens away from the phones. Each event takes `(world)`. */
+/** What happens outside the users' operations. Each event takes `(world)`. */
 export const worldEvents = {
   restartServer: ({ server }) => server.restartApp(),
+
+  restartApps: ({ phones }) => Promise.all(phones.map((phone) => phone.launchApp())),
 
   addTeamMember: ({ organisation, phonesByName }) =>
     updateUser(organisation, phonesByName.soloEngineer.client, { teamIds: [organisation.team.id] }),
