@@ -18,6 +18,7 @@ const EMPTY_TEXTS_BY_SECTION = {
   Schedule: 'No schedules',
   'Review Queue': 'No jobs to review',
   Actions: 'No open actions',
+  Reports: 'No jobs match',
   'Sync status': 'All synced',
 };
 

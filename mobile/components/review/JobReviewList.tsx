@@ -11,6 +11,7 @@ import { AssetResultCard } from './AssetResultCard';
 import { FindingCard } from './FindingCard';
 import { ReviewSummary } from './ReviewSummary';
 import { SignatureCard } from './SignatureCard';
+import { UncheckedAssetsCard } from './UncheckedAssetsCard';
 import { VisitCard } from './VisitCard';
 
 /** The list mounts only the elements near the viewport, and identifies them by their `key`. */
@@ -22,6 +23,7 @@ interface CardSection {
 function createSections(review: JobReview): CardSection[] {
   const { findings, outcomes, jobAssets, photos, actions, signatures } = review;
   const actionPhotos = photos.filter((photo) => photo.actionId !== null);
+  const uncheckedAssets = jobAssets.filter(({ check }) => check === null).map(({ asset }) => asset);
   return [
     {
       key: 'Failures and high risks',
@@ -36,9 +38,20 @@ function createSections(review: JobReview): CardSection[] {
     },
     {
       key: 'Assets',
-      data: jobAssets.map((jobAsset) => (
-        <AssetResultCard key={jobAsset.asset.id} jobAsset={jobAsset} jobPhotos={photos} />
-      )),
+      data: jobAssets.flatMap(({ asset, check }) =>
+        check ? (
+          <AssetResultCard key={asset.id} asset={asset} check={check} jobPhotos={photos} />
+        ) : (
+          []
+        ),
+      ),
+    },
+    {
+      key: 'Assets with no result',
+      data:
+        uncheckedAssets.length === 0
+          ? []
+          : [<UncheckedAssetsCard key="assets" assets={uncheckedAssets} />],
     },
     {
       key: 'Actions',

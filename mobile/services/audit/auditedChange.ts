@@ -47,7 +47,7 @@ const auditedValuesSchema = z
   })
   .partial()
   .catch({});
-export type AuditedValues = z.infer<typeof auditedValuesSchema>;
+type AuditedValues = z.infer<typeof auditedValuesSchema>;
 
 export interface AuditedChange {
   /** An `AuditAction`. For a conflict, the action that was attempted. */

@@ -8,7 +8,7 @@ import { UserFacingError } from '../errorMessages';
 import { recordChanges } from '../sync/recordChanges';
 
 /** Identifies the submission that the supervisor read. A resubmission has a higher `version`. */
-export type Submission = Pick<Job, 'id' | 'version'>;
+type Submission = Pick<Job, 'id' | 'version'>;
 
 function requireCurrentSubmission({ database }: ServiceContext, submission: Submission): Job {
   const job = findRecord(database, 'jobs', submission.id);

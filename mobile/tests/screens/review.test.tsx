@@ -1,6 +1,7 @@
 import { getStepAnswerId } from '@fieldvouch/domain';
 import {
   createAnswerItem,
+  createAssetRow,
   createCompletionItems,
   createPhotoItem,
   createReopenItem,
@@ -67,6 +68,17 @@ describe('job view', () => {
     expect(screen.getByText('Allowed: 50 °C or more')).toBeOnTheScreen();
     expect(screen.getByText('Pass')).toBeOnTheScreen();
     expect(screen.getByText('Laundry')).toBeOnTheScreen();
+  });
+
+  it('says that an asset with no result may be newer than the visit', async () => {
+    const { admin, supervisor, job } = await setUpSubmittedJob(server);
+    const asset = createAssetRow({ siteId: job.siteId, taskTypeId: job.taskTypeId });
+    await admin.pushAcceptedItems([createUpsertItem('assets', asset)]);
+
+    await renderSignedInApp(server, supervisor, `/review/${job.id}`);
+
+    expect(screen.getByText('Calorifier (CAL-01)')).toBeOnTheScreen();
+    expect(screen.getByText(/added to the site since the visit/)).toBeOnTheScreen();
   });
 
   it('offers Retry when the history is opened offline', async () => {
