@@ -1,6 +1,6 @@
-import { OPEN_JOB_STATUSES } from '@fieldvouch/domain';
+import { getLocalDate, OPEN_JOB_STATUSES } from '@fieldvouch/domain';
 import type { Job, RemedialAction } from '@fieldvouch/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { jobs, remedialActions, sites, taskTypes } from '../schema';
 import { getAccount } from './account';
@@ -20,8 +20,11 @@ export interface OpenWork {
   actions: OpenAction[];
 }
 
-/** Returns the open jobs of the user and their teams, and the open actions that the user owns. */
-export function selectOpenWork(database: SqliteDatabase): OpenWork {
+/**
+ * Returns the open jobs of the user and their teams, and the open actions that the user owns. It
+ * omits those due before `earliestDue`.
+ */
+export function selectOpenWork(database: SqliteDatabase, earliestDue?: Date): OpenWork {
   const { user } = getAccount(database);
   const { id, due, description, siteId, status, ownerUserId } = remedialActions;
   return {
@@ -41,6 +44,7 @@ export function selectOpenWork(database: SqliteDatabase): OpenWork {
           eq(jobs.isRemoved, false),
           inArray(jobs.status, OPEN_JOB_STATUSES),
           matchAssignedJobs(user),
+          earliestDue && gte(jobs.due, earliestDue.toISOString()),
         ),
       )
       .all(),
@@ -48,7 +52,13 @@ export function selectOpenWork(database: SqliteDatabase): OpenWork {
       .select({ id, due, description, siteName: sites.name })
       .from(remedialActions)
       .innerJoin(sites, eq(sites.id, siteId))
-      .where(and(eq(status, 'open'), eq(ownerUserId, user.id)))
+      .where(
+        and(
+          eq(status, 'open'),
+          eq(ownerUserId, user.id),
+          earliestDue && gte(due, getLocalDate(earliestDue)),
+        ),
+      )
       .all(),
   };
 }

@@ -10,7 +10,7 @@ const MAX_PENDING_REMINDER_COUNT = 60;
 const JOB_NOTICE_MS = 24 * 60 * 60_000;
 const ACTION_REMINDER_TIME = '08:00';
 /** An inexact Android alarm is up to an hour late, and more in Doze. A later one was dropped. */
-const MAX_DELIVERY_DELAY_MS = 6 * 60 * 60_000;
+export const MAX_DELIVERY_DELAY_MS = 6 * 60 * 60_000;
 const REFILL_TITLE = 'Open Fieldvouch to keep getting reminders';
 
 interface ReminderEntry {

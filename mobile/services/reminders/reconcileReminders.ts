@@ -1,7 +1,7 @@
 import type { Reminder } from '@/adapters/types/notifications';
 import { selectOpenWork } from '@/database/queries/openWork';
 import type { ServiceContext } from '../context';
-import { calculateReminders } from './calculateReminders';
+import { calculateReminders, MAX_DELIVERY_DELAY_MS } from './calculateReminders';
 
 /** A request whose date passes before the system stores it is rejected or dropped. */
 const MIN_LEAD_TIME_MS = 5_000;
@@ -17,8 +17,11 @@ export async function reconcileReminders(
 ): Promise<Reminder[]> {
   const isAllowed = (await notifications.getPermission()) === 'granted';
   const pendingIdentifiers = new Set(await notifications.listPendingIdentifiers());
+  const now = clock.now();
+  // Work that was due earlier has no reminder left, and there can be years of it.
+  const earliestDue = new Date(now.getTime() - MAX_DELIVERY_DELAY_MS);
   const reminders = isAllowed
-    ? calculateReminders(selectOpenWork(database), clock.now(), pendingIdentifiers)
+    ? calculateReminders(selectOpenWork(database, earliestDue), now, pendingIdentifiers)
     : [];
   const errors: unknown[] = [];
   const recordError = (error: unknown): void => void errors.push(error);

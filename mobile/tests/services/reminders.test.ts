@@ -199,6 +199,16 @@ describe('opening the app', () => {
     expect(listPendingTimes()).toEqual([DAY_BEFORE, DUE]);
   });
 
+  it('keeps the undelivered reminder of a job that is already overdue', async () => {
+    await receiveJob();
+    notifications.setDeliveryDelay(60 * 60_000);
+    server.clock.setTime('2027-03-12T14:30:00.000Z');
+
+    await launchApp(phone);
+
+    expect(listPendingTimes()).toEqual([DUE]);
+  });
+
   it('does not repeat a delivered reminder', async () => {
     await receiveJob();
     server.clock.setTime('2027-03-11T14:00:01.000Z');
