@@ -13,6 +13,8 @@ export interface LocalNotification {
 
 export interface Reminder extends LocalNotification {
   date: Date;
+  /** Names the jobs and actions. Unlike `body` it holds no wording that is true only at `date`. */
+  subject: string;
 }
 
 export interface NotificationsAdapter extends PermissionAdapter {

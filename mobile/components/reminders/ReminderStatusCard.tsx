@@ -27,7 +27,7 @@ function NextReminder({ reminders }: { reminders: Reminder[] }): ReactNode {
   return (
     <>
       <Text variant="strong">Next: {formatRelativeDateTime(reminder.date.toISOString(), now)}</Text>
-      <IconText icon="alarm-outline">{reminder.body}</IconText>
+      <IconText icon="alarm-outline">{reminder.subject}</IconText>
     </>
   );
 }

@@ -80,7 +80,8 @@ function createReminder(time: number, work: OpenWork, needsRefill: boolean): Rem
   };
   const [firstEntry] = entries;
   const content = firstEntry && entries.length === 1 ? firstEntry : summary;
-  const reminder = { identifier: getIdentifier(time), date, ...content };
+  const subject = formatLines([...new Set(entries.map(({ body }) => body))]);
+  const reminder = { identifier: getIdentifier(time), date, subject, ...content };
   return needsRefill ? { ...reminder, title: REFILL_TITLE, body: summary.body } : reminder;
 }
 

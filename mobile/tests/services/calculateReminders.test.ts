@@ -25,6 +25,7 @@ describe('a job', () => {
         date: new Date('2027-03-11T14:00:00Z'),
         title: 'Due tomorrow, 14:00',
         body: 'Water check at Riverside Court',
+        subject: 'Water check at Riverside Court',
         path: '/jobs/a',
       },
       {
@@ -32,6 +33,7 @@ describe('a job', () => {
         date: new Date('2027-03-12T14:00:00Z'),
         title: 'Due now',
         body: 'Water check at Riverside Court',
+        subject: 'Water check at Riverside Court',
         path: '/jobs/a',
       },
     ]);
@@ -45,6 +47,14 @@ describe('a job', () => {
     const reminders = calculateFor({ jobs: [createJob('a', due)] });
 
     expect(reminders.map(({ title }) => title)).toEqual(expectedTitles);
+  });
+
+  it('that repeats daily is named once in the subject, without "Due now"', () => {
+    const jobs = [createJob('a', '2027-03-10T14:00:00Z'), createJob('b', '2027-03-11T14:00:00Z')];
+
+    const [reminder] = calculateFor({ jobs });
+
+    expect(reminder.subject).toBe('Water check at Riverside Court');
   });
 
   it('keeps 24 hours of notice across a clock change, and names the local due time', () => {
