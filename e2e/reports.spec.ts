@@ -32,6 +32,8 @@ test("the screen, the CSV and the PDF agree on a site's report", async ({ openPh
 });
 
 test('the dev server prints a working portal link', async ({ server, page }) => {
+  await expect.poll(server.getOutput).toContain('/portal/');
+
   await page.goto(server.getOutput().match(/http\S+\/portal\/\w+/)[0]);
 
   await expect(page.getByRole('region', { name: 'Riverside Court' })).toBeVisible();

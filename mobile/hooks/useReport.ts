@@ -35,9 +35,12 @@ export function useReport(filters: ReportFilters): ReportState {
     ...options,
     enabled: isFocused && findFilterError(filters) === null,
   });
-  // Unlike refetch, invalidation sends no request for a disabled query.
+  // Unlike refetch, this sends no request while the query is disabled or already loading.
   useRefetchAfterSync(
-    useCallback(() => queryClient.invalidateQueries({ queryKey: ['report'] }), [queryClient]),
+    useCallback(
+      () => queryClient.invalidateQueries({ queryKey: ['report'] }, { cancelRefetch: false }),
+      [queryClient],
+    ),
   );
 
   const lastSummary = useLiveQuery(findLastReportSummary);

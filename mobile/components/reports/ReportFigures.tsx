@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   figure: { gap: spacing.xs },
   bar: { gap: spacing.xs },
   barHeading: { flexDirection: 'row', gap: spacing.sm },
-  barLabel: { flex: 1 },
+  barLabel: { flex: 1, minWidth: 0 },
 });

@@ -6,9 +6,11 @@ import { ExportButtons } from '@/components/reports/ExportButtons';
 import { RecentActivity } from '@/components/reports/RecentActivity';
 import { ReportOverview } from '@/components/reports/ReportOverview';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import { useRecentActivity } from '@/hooks/useRecentActivity';
 import { useReport } from '@/hooks/useReport';
+import { findLastReportSummary } from '@/services/reports/fetchReport';
 import { createDefaultFilters } from '@/services/reports/reportFilters';
 
 type Section = 'overview' | 'activity';
@@ -20,8 +22,13 @@ const SECTION_OPTIONS: { value: Section; label: string }[] = [
 
 export default function ReportsScreen(): ReactNode {
   const [section, setSection] = useState<Section>('overview');
-  // Holds only what the user chose, so that the default dates advance while the app stays open.
-  const [chosenFilters, setChosenFilters] = useState<Partial<ReportFilters>>({});
+  const lastSummary = useLiveQuery(findLastReportSummary);
+  // Has no dates until the user chooses them, so that the default range always ends today.
+  const [chosenFilters, setChosenFilters] = useState<Partial<ReportFilters>>({
+    siteId: lastSummary?.filters.siteId ?? null,
+    teamId: lastSummary?.filters.teamId ?? null,
+    taskTypeId: lastSummary?.filters.taskTypeId ?? null,
+  });
   const now = useNow();
   const filters = { ...createDefaultFilters(now), ...chosenFilters };
   const reportState = useReport(filters);
