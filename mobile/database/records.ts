@@ -29,6 +29,10 @@ export const RECORD_TABLES = {
   push_messages: schema.pushMessages,
 } satisfies { [Table in PullTable]: { $inferSelect: LocalRecord<Table> } };
 
+export function listIds(records: { id: string }[]): string[] {
+  return records.map((record) => record.id);
+}
+
 /** Like `inArray`, but binds `values` as one JSON parameter, so their number is unlimited. */
 export function matchAnyValue(column: SQLiteColumn, values: (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;

@@ -50,6 +50,8 @@ export const pullResponseSchema = z.object({
   hasMore: z.boolean(),
   /** Lets the client detect that its own clock is wrong. */
   serverTime: z.string(),
+  /** True on the first page after a backup was restored. The client may hold lost records. */
+  isDatabaseRestored: z.boolean().optional(),
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 

@@ -4,6 +4,7 @@ CREATE TABLE `account` (
 	`organisation` text NOT NULL,
 	`cursor` text,
 	`last_synced_at` text,
+	`pruned_at` text,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
@@ -13,6 +14,7 @@ CREATE TABLE `local_values` (
 	`job_id` text
 );
 --> statement-breakpoint
+CREATE INDEX `local_values_job_id_index` ON `local_values` (`job_id`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`item` text NOT NULL,
@@ -45,6 +47,8 @@ CREATE TABLE `push_messages` (
 	`is_shown` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `push_messages_created_at_index` ON `push_messages` (`created_at`);--> statement-breakpoint
+CREATE INDEX `push_messages_is_shown_index` ON `push_messages` (`is_shown`,`created_at`);--> statement-breakpoint
 CREATE TABLE `asset_checks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_pulled` integer DEFAULT false NOT NULL,
@@ -87,7 +91,7 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `photos_job_id_index` ON `photos` (`job_id`);--> statement-breakpoint
-CREATE INDEX `photos_action_id_index` ON `photos` (`action_id`);--> statement-breakpoint
+CREATE INDEX `photos_action_id_index` ON `photos` (`action_id`) WHERE action_id is not null;--> statement-breakpoint
 CREATE TABLE `remedial_actions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_pulled` integer DEFAULT false NOT NULL,
@@ -113,6 +117,7 @@ CREATE TABLE `remedial_actions` (
 --> statement-breakpoint
 CREATE INDEX `remedial_actions_job_id_index` ON `remedial_actions` (`job_id`);--> statement-breakpoint
 CREATE INDEX `remedial_actions_status_index` ON `remedial_actions` (`status`,`site_id`);--> statement-breakpoint
+CREATE INDEX `remedial_actions_closed_at_index` ON `remedial_actions` (`closed_at`);--> statement-breakpoint
 CREATE TABLE `signatures` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_pulled` integer DEFAULT false NOT NULL,
@@ -175,6 +180,8 @@ CREATE TABLE `jobs` (
 CREATE INDEX `jobs_status_index` ON `jobs` (`status`,`due`);--> statement-breakpoint
 CREATE INDEX `jobs_site_index` ON `jobs` (`site_id`,`task_type_id`,`first_signed_at`);--> statement-breakpoint
 CREATE INDEX `jobs_schedule_index` ON `jobs` (`schedule_id`,`due`);--> statement-breakpoint
+CREATE INDEX `jobs_approved_at_index` ON `jobs` (`approved_at`) WHERE approved_at is not null;--> statement-breakpoint
+CREATE INDEX `jobs_removed_index` ON `jobs` (`id`) WHERE is_removed;--> statement-breakpoint
 CREATE TABLE `schedules` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_pulled` integer DEFAULT false NOT NULL,

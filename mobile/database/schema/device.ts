@@ -18,6 +18,8 @@ export const account = sqliteTable('account', {
   cursor: text(),
   /** Device time at which a pull last reached its final page. */
   lastSyncedAt: text(),
+  /** Server time of the last pruning. Null when the next one must check every job. */
+  prunedAt: text(),
   /** Device time minus server time at the last pull. */
   clockOffsetMs: integer().notNull().default(0),
 });
@@ -58,18 +60,29 @@ export const photoUploads = sqliteTable('photo_uploads', {
   lastAttemptAt: text(),
 });
 
-export const pushMessages = sqliteTable('push_messages', {
-  ...recordColumns,
-  kind: text().$type<PushMessageKind>().notNull(),
-  payload: text({ mode: 'json' }).$type<PushPayload>().notNull(),
-  createdAt: text().notNull(),
-  isShown: integer({ mode: 'boolean' }).notNull().default(false),
-});
+export const pushMessages = sqliteTable(
+  'push_messages',
+  {
+    ...recordColumns,
+    kind: text().$type<PushMessageKind>().notNull(),
+    payload: text({ mode: 'json' }).$type<PushPayload>().notNull(),
+    createdAt: text().notNull(),
+    isShown: integer({ mode: 'boolean' }).notNull().default(false),
+  },
+  (table) => [
+    index('push_messages_created_at_index').on(table.createdAt),
+    index('push_messages_is_shown_index').on(table.isShown, table.createdAt),
+  ],
+);
 
 /** Values that never leave the phone, such as the current step of a job. */
-export const localValues = sqliteTable('local_values', {
-  key: text().primaryKey(),
-  value: text({ mode: 'json' }).notNull(),
-  /** When set, the value is deleted together with that job. */
-  jobId: text(),
-});
+export const localValues = sqliteTable(
+  'local_values',
+  {
+    key: text().primaryKey(),
+    value: text({ mode: 'json' }).notNull(),
+    /** When set, the value is deleted together with that job. */
+    jobId: text(),
+  },
+  (table) => [index('local_values_job_id_index').on(table.jobId)],
+);

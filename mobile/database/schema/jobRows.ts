@@ -1,4 +1,5 @@
 import type { ActionStatus, AssetResult, SignatureKind } from '@fieldvouch/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { coordinateColumns, recordColumns } from './columns';
 
@@ -49,7 +50,10 @@ export const photos = sqliteTable(
   },
   (table) => [
     index('photos_job_id_index').on(table.jobId),
-    index('photos_action_id_index').on(table.actionId),
+    // Partial, so that SQLite does not choose it for `action_id is null`, which most photos match.
+    index('photos_action_id_index')
+      .on(table.actionId)
+      .where(sql`action_id is not null`),
   ],
 );
 
@@ -89,6 +93,7 @@ export const remedialActions = sqliteTable(
   (table) => [
     index('remedial_actions_job_id_index').on(table.jobId),
     index('remedial_actions_status_index').on(table.status, table.siteId),
+    index('remedial_actions_closed_at_index').on(table.closedAt),
   ],
 );
 

@@ -1,4 +1,5 @@
 import type { JobStatus, ScheduleRule } from '@fieldvouch/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { recordColumns } from './columns';
 
@@ -49,5 +50,11 @@ export const jobs = sqliteTable(
     index('jobs_status_index').on(table.status, table.due),
     index('jobs_site_index').on(table.siteId, table.taskTypeId, table.firstSignedAt),
     index('jobs_schedule_index').on(table.scheduleId, table.due),
+    index('jobs_approved_at_index')
+      .on(table.approvedAt)
+      .where(sql`approved_at is not null`),
+    index('jobs_removed_index')
+      .on(table.id)
+      .where(sql`is_removed`),
   ],
 );

@@ -21,6 +21,10 @@ export function getPhotoPath(userId: string, photoId: string): string {
   return `${getPhotoDirectory(userId)}/${photoId}.jpg`;
 }
 
+export function getPhotoIdFromPath(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1, path.lastIndexOf('.'));
+}
+
 /** Copies the camera's temporary file to permanent storage, and adds the most recent coordinates. */
 export async function storeCapturedPhoto(
   { adapters, location, photoPathsInUse, userId }: ServiceContext,

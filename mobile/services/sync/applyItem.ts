@@ -14,7 +14,7 @@ import type {
   TaskTypeRow,
   UpsertItem,
 } from '@fieldvouch/domain';
-import { eq, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findJobDetails, selectJobContents } from '@/database/queries/jobs';
 import { findRecord, RECORD_TABLES, saveRecords, selectRecords } from '@/database/records';
@@ -107,7 +107,10 @@ function applyDelete(database: SqliteDatabase, item: DeleteItem): void {
     database.delete(photos).where(isTarget).run();
   } else if (item.table === 'step_answers' || item.table === 'asset_checks') {
     const isChild = or(eq(photos.stepAnswerId, item.row.id), eq(photos.assetCheckId, item.row.id));
-    database.delete(photos).where(isChild).run();
+    database
+      .delete(photos)
+      .where(and(eq(photos.jobId, item.row.jobId), isChild))
+      .run();
     database.delete(RECORD_TABLES[item.table]).where(isTarget).run();
   } else {
     database

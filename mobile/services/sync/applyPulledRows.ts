@@ -3,11 +3,12 @@ import type { PulledRows, PullTable } from '@fieldvouch/domain';
 import { and, eq } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { selectPendingEntries } from '@/database/queries/outbox';
-import { matchAnyValue, RECORD_TABLES, saveRecords } from '@/database/records';
+import { listIds, matchAnyValue, RECORD_TABLES, saveRecords } from '@/database/records';
 import {
   assetChecks,
   assetTemplates,
   certificates,
+  jobs,
   photos,
   signatures,
   stepAnswers,
@@ -17,8 +18,8 @@ import { applyItem } from './applyItem';
 
 const PULL_TABLES = Object.keys(RECORD_TABLES) as PullTable[];
 
-function listIds(records: { id: string }[]): string[] {
-  return records.map((record) => record.id);
+export function markJobsRemoved(database: SqliteDatabase, jobIds: string[]): void {
+  database.update(jobs).set({ isRemoved: true }).where(matchAnyValue(jobs.id, jobIds)).run();
 }
 
 /** Deletes the rows that a pull returns with their job, apart from photos. */

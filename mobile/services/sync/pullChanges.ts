@@ -1,33 +1,34 @@
 import { pullResponseSchema, sessionUserSchema } from '@fieldvouch/domain';
 import type { PullResponse } from '@fieldvouch/domain';
 import { getAccount } from '@/database/queries/account';
-import { matchAnyValue } from '@/database/records';
-import { account, jobs } from '@/database/schema';
+import { account } from '@/database/schema';
 import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
 import { runTransaction } from '../context';
 import type { ServiceContext } from '../context';
-import { reapplyPendingItems, replacePulledRows } from './applyPulledRows';
+import { markJobsRemoved, reapplyPendingItems, replacePulledRows } from './applyPulledRows';
 import { calculateClockOffsetMs } from './clockOffset';
+import { invalidatePulledRecords } from './invalidatePulledRecords';
 import type { SyncProgress } from './progress';
 import { pruneRecords } from './pruneRecords';
 
 function savePage(context: ServiceContext, page: PullResponse, clockOffsetMs: number): void {
   const { userId, clock } = context;
   runTransaction(context, (transaction) => {
+    if (page.isDatabaseRestored) invalidatePulledRecords(transaction, page.serverTime);
     replacePulledRows(transaction, page.rows);
-    transaction
-      .update(jobs)
-      .set({ isRemoved: true })
-      .where(matchAnyValue(jobs.id, page.removedJobIds))
-      .run();
+    markJobsRemoved(transaction, page.removedJobIds);
     reapplyPendingItems(transaction, page.rows, userId);
+    transaction.update(account).set({ cursor: page.cursor, clockOffsetMs }).run();
 
+    // Every restarted pull holds the user's own row, and any job may then be outside the scope.
     const pulledUser = page.rows.users.find((user) => user.id === userId);
-    const user = pulledUser && sessionUserSchema.parse(pulledUser);
-    transaction.update(account).set({ cursor: page.cursor, user, clockOffsetMs }).run();
+    if (pulledUser) {
+      const user = sessionUserSchema.parse(pulledUser);
+      transaction.update(account).set({ user, prunedAt: null }).run();
+    }
 
     if (!page.hasMore) {
-      pruneRecords(transaction, new Date(page.serverTime));
+      pruneRecords(transaction, page.serverTime);
       transaction.update(account).set({ lastSyncedAt: clock.now().toISOString() }).run();
     }
   });

@@ -1,7 +1,7 @@
 import { ApiError } from '../api/apiError';
 import type { ApiErrorKind } from '../api/apiError';
 import type { ServiceContext } from '../context';
-import { deleteUnusedPhotoFiles } from '../photos/deleteUnusedFiles';
+import { createPhotoFileCleaner } from '../photos/deleteUnusedFiles';
 import { uploadQueuedPhotos } from '../photos/uploadPhotos';
 import { createSerialRunner } from '../serialRunner';
 import { createSignal } from '../signal';
@@ -49,10 +49,11 @@ export function createSyncEngine(context: ServiceContext): SyncEngine {
     uploadsFinished: createSignal(),
   };
   const pushOutbox = createOutboxPusher(context, signals.syncProgressed.emit);
+  const cleanUpPhotoFiles = createPhotoFileCleaner(context);
 
   const uploadPhotos = createSerialRunner(async () => {
     await attemptOperation(() => uploadQueuedPhotos(context, signals.uploadsProgressed.emit));
-    await attemptOperation(() => deleteUnusedPhotoFiles(context));
+    await attemptOperation(cleanUpPhotoFiles);
     signals.uploadsFinished.emit();
   });
 

@@ -17,25 +17,28 @@ export interface Cursor {
   historyPosition: number;
   /** Digest of the user's id, role and teams. */
   scopeKey: string;
+  /** Id of the last audit event up to `setupPosition`. Only a restored backup changes it. */
+  lastEventId: string;
 }
 
 export const cursorSchema = z
   .string()
-  .regex(/^(\d{1,15}\.){3}[\w-]+$/, 'Expected a cursor returned by GET /sync/pull')
+  .regex(/^(\d{1,15}\.){3}[\w-]+\.[\w-]*$/, 'Expected a cursor returned by GET /sync/pull')
   .transform((text): Cursor => {
-    const [jobsPosition, setupPosition, historyPosition, scopeKey = ''] = text.split('.');
+    const [jobsPosition, setupPosition, historyPosition, scopeKey = '', lastEventId = ''] =
+      text.split('.');
     return {
       jobsPosition: Number(jobsPosition),
       setupPosition: Number(setupPosition),
       historyPosition: Number(historyPosition),
       scopeKey,
+      lastEventId,
     };
   });
 
 export function formatCursor(cursor: Cursor): string {
-  return [cursor.jobsPosition, cursor.setupPosition, cursor.historyPosition, cursor.scopeKey].join(
-    '.',
-  );
+  const { jobsPosition, setupPosition, historyPosition, scopeKey, lastEventId } = cursor;
+  return [jobsPosition, setupPosition, historyPosition, scopeKey, lastEventId].join('.');
 }
 
 function getScopeKey(user: SessionUser): string {
@@ -43,18 +46,17 @@ function getScopeKey(user: SessionUser): string {
   return createHash('sha256').update(scope).digest('base64url').slice(0, 16);
 }
 
-/** Returns the cursor to read from: `received`, or the beginning when it is absent or outdated. */
+export function createInitialCursor(user: SessionUser, historyPosition: number): Cursor {
+  const scopeKey = getScopeKey(user);
+  return { jobsPosition: 0, setupPosition: 0, historyPosition, scopeKey, lastEventId: '' };
+}
+
+/** Returns `received`, or the beginning when it is absent or was issued for another scope. */
 export function resolveStartCursor(
   received: Cursor | undefined,
   user: SessionUser,
   changeCounter: number,
 ): Cursor {
-  const beginning = { jobsPosition: 0, setupPosition: 0, scopeKey: getScopeKey(user) };
-  if (!received) return { ...beginning, historyPosition: changeCounter };
-  // The database was restored from a backup, so any record on the client may differ from it.
-  if (received.setupPosition > changeCounter) return { ...beginning, historyPosition: 0 };
-  if (received.scopeKey !== beginning.scopeKey) {
-    return { ...beginning, historyPosition: received.historyPosition };
-  }
-  return received;
+  if (received?.scopeKey === getScopeKey(user)) return received;
+  return createInitialCursor(user, received?.historyPosition ?? changeCounter);
 }

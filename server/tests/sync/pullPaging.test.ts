@@ -76,12 +76,11 @@ it('misses no row that is committed while pulls are running', async () => {
 
 it('restarts from the beginning when the cursor is ahead of a restored database', async () => {
   const { engineer, job } = await setUpScheduledJob(server);
-  const { scopeKey } = cursorSchema.parse((await engineer.pullPage()).cursor);
   const cursor = formatCursor({
+    ...cursorSchema.parse((await engineer.pullPage()).cursor),
     jobsPosition: 900,
     setupPosition: 900,
     historyPosition: 900,
-    scopeKey,
   });
 
   expect((await engineer.pullPage(cursor)).rows.jobs).toMatchObject([{ id: job.id }]);
