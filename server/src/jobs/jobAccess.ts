@@ -8,8 +8,8 @@ import { remedialActions } from '../database/schema';
 import { HttpError } from '../http/errors';
 
 /**
- * Returns the job when the user is a supervisor, its assignee or the owner of one of its actions.
- * Throws 404 outside the user's organisation and 403 for any other user.
+ * Returns the job when the user is a supervisor, its assignee or the owner of one of its open
+ * actions. Throws 404 outside the user's organisation and 403 for any other user.
  */
 export async function requireReadableJob(
   executor: Executor,
@@ -22,7 +22,11 @@ export async function requireReadableJob(
 
   const ownedActionCount = await executor.$count(
     remedialActions,
-    and(eq(remedialActions.jobId, jobId), eq(remedialActions.ownerUserId, user.id)),
+    and(
+      eq(remedialActions.jobId, jobId),
+      eq(remedialActions.ownerUserId, user.id),
+      eq(remedialActions.status, 'open'),
+    ),
   );
   if (ownedActionCount === 0) {
     throw new HttpError(

@@ -1,6 +1,7 @@
 import {
   createActionItem,
   createApprovalItems,
+  createClosureItem,
   createTestOrganisation,
   setUpSubmittedJob,
 } from '@fieldvouch/fakes';
@@ -24,6 +25,24 @@ it('returns a job that has left the pull scope, with its rows and actions', asyn
     step_answers: [{ value: 'pass' }],
     remedial_actions: [{ status: 'open' }],
   });
+});
+
+it('answers GET /jobs/:id with 403 to the assigned engineer', async () => {
+  const { engineer, job } = await setUpSubmittedJob(server);
+
+  expect((await engineer.sendRequest('GET', `/jobs/${job.id}`)).status).toBe(403);
+});
+
+it("lets an action's owner read a colleague's job only until the action is closed", async () => {
+  const { engineer, teammate, job } = await setUpSubmittedJob(server);
+  const actionItem = createActionItem(job, { ownerUserId: teammate.userId });
+  const url = `/jobs/${job.id}/audit-events`;
+  await engineer.pushAcceptedItems([actionItem]);
+  expect((await teammate.sendRequest('GET', url)).status).toBe(200);
+
+  await teammate.pushAcceptedItems([createClosureItem(actionItem)]);
+
+  expect((await teammate.sendRequest('GET', url)).status).toBe(403);
 });
 
 describe('GET /jobs/unpublished', () => {
