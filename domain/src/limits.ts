@@ -7,6 +7,7 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_SIDE_PIXELS = 1600;
 export const MAX_STEP_COUNT = 500;
 export const MAX_ASSET_TEMPLATE_COUNT = 500;
+export const MAX_USER_TEAM_COUNT = 500;
 export const MAX_INTERVAL_DAYS = 3660;
 export const MIN_PASSWORD_LENGTH = 8;
 /** bcrypt ignores input beyond 72 bytes. */

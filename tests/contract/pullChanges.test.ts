@@ -48,6 +48,24 @@ describe.each(await startContractServers())('a pull with a cursor on the %s', (_
     expect((await engineer.pullPage(cursor)).rows.step_answers).toMatchObject([{ value: 'pass' }]);
   });
 
+  it('returns the job of a malformed item', async () => {
+    const { engineer, job } = await setUpStartedJob(server);
+    const { cursor } = await engineer.pullPage();
+
+    await engineer.pushItems([createAnswerItem(job, job.steps[0], { answeredAt: 'today' })]);
+
+    expect((await engineer.pullPage(cursor)).rows.jobs).toMatchObject([{ id: job.id }]);
+  });
+
+  it('returns the setup row of a malformed item', async () => {
+    const { admin, site } = await setUpScheduledJob(server);
+    const { cursor } = await admin.pullPage();
+
+    await admin.pushItems([createUpsertItem('sites', { ...site, name: '' })]);
+
+    expect((await admin.pullPage(cursor)).rows.sites).toMatchObject([site]);
+  });
+
   it('returns the job of a repeated item', async () => {
     const { engineer, job } = await setUpStartedJob(server);
     const item = createAnswerItem(job, job.steps[0]);

@@ -1,17 +1,19 @@
-import { getItemJobId } from '../api/push';
 import type { PushItem } from '../api/push';
 import type { AppliedItem } from './evaluatePush';
-import type { ParsedItem } from './parseItems';
+import type { ItemTarget, ParsedItem } from './parseItems';
 import { RecordIds } from './recordIds';
 import type { RecordStore, StoredTable } from './state';
 
 /** A pull returns these rows only together with their job or action. */
 const JOB_ROW_TABLES: StoredTable[] = ['step_answers', 'asset_checks', 'photos', 'signatures'];
 
+function addRowAndJob(ids: RecordIds, { table, id, jobId }: ItemTarget): void {
+  if (jobId) ids.add('jobs', jobId);
+  if (table && id && !JOB_ROW_TABLES.includes(table)) ids.add(table, id);
+}
+
 function addItemTargets(ids: RecordIds, store: RecordStore, item: PushItem): void {
-  const jobId = getItemJobId(item);
-  if (jobId !== null) ids.add('jobs', jobId);
-  if (!JOB_ROW_TABLES.includes(item.table)) ids.add(item.table, item.row.id);
+  addRowAndJob(ids, { ...item.row, table: item.table });
   if ('actionId' in item.row && item.row.actionId !== null) {
     ids.add('remedial_actions', item.row.actionId);
   }
@@ -35,7 +37,7 @@ export function collectChangedIds(
   const ids = new RecordIds();
   for (const parsedItem of parsedItems) {
     if (parsedItem.item !== null) addItemTargets(ids, store, parsedItem.item);
-    else if (parsedItem.jobId !== null) ids.add('jobs', parsedItem.jobId);
+    else addRowAndJob(ids, parsedItem.target);
   }
   for (const write of appliedItems.flatMap((appliedItem) => appliedItem.writes)) {
     ids.add(write.table, write.id);

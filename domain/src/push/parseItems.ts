@@ -3,19 +3,29 @@ import { pushItemSchema } from '../api/push';
 import type { Conflict, PushItem } from '../api/push';
 import { getAssetCheckId, getStepAnswerId } from '../rules/ids';
 import { idSchema } from '../schemas/fields';
+import { createRecordStore } from './state';
+import type { StoredTable } from './state';
+
+/** The row that an item changes. A malformed item may lack any of the fields. */
+export interface ItemTarget {
+  table?: StoredTable;
+  id?: string;
+  jobId?: string;
+}
 
 /** `receivedId` is the item id as the client wrote it, which the response must echo. */
 export type ParsedItem =
   | { receivedId: string; item: PushItem }
-  | { receivedId: string; item: null; conflict: Conflict; jobId: string | null };
+  | { receivedId: string; item: null; conflict: Conflict; target: ItemTarget };
 
+const storedTableSchema = z.enum(Object.keys(createRecordStore()) as StoredTable[]);
 const optionalIdSchema = idSchema.optional().catch(undefined);
 
 /** Reads whatever identifiers a malformed item still has. */
 const malformedItemSchema = z
   .object({
     id: z.string().catch(''),
-    table: z.unknown().optional(),
+    table: storedTableSchema.optional().catch(undefined),
     row: z.object({ id: optionalIdSchema, jobId: optionalIdSchema }).catch({}),
   })
   .catch({ id: '', row: {} });
@@ -27,7 +37,7 @@ function rejectMalformedItem(receivedItem: unknown, path: string, cause: string)
     receivedId: id,
     item: null,
     conflict: { id, code: 'invalid', reason: 'malformed_item', message },
-    jobId: (table === 'jobs' ? row.id : row.jobId) ?? null,
+    target: { table, ...row },
   };
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_SIGNATURE_PATH_LENGTH } from '../limits';
+import { MAX_SIGNATURE_PATH_LENGTH, MAX_STEP_COUNT } from '../limits';
 import { actionStatusSchema, assetResultSchema, signatureKindSchema } from './enums';
 import {
   allowNull,
@@ -31,11 +31,23 @@ const startRowSchema = z.object({
 });
 export type StartRow = z.infer<typeof startRowSchema>;
 
+/** A phone can hold the answers to two task type versions until one set is rejected. */
+const MAX_SIGNED_ANSWER_COUNT = 2 * MAX_STEP_COUNT;
+
+/** The size is checked first, because a million invalid entries would each allocate an issue. */
+const signedAnswersSchema = z
+  .custom<Record<string, string>>(
+    (answers) =>
+      typeof answers === 'object' && Object.keys(answers ?? {}).length <= MAX_SIGNED_ANSWER_COUNT,
+    `Expected an object with at most ${MAX_SIGNED_ANSWER_COUNT} answers`,
+  )
+  .pipe(z.record(idSchema, textSchema));
+
 const submitRowSchema = z.object({
   ...transitionFields,
   status: z.literal('submitted'),
   /** Maps each `stepId` to the value that the signer saw. */
-  answers: allowNull(z.record(idSchema, textSchema)),
+  answers: allowNull(signedAnswersSchema),
 });
 export type SubmitRow = z.infer<typeof submitRowSchema>;
 

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { MAX_ASSET_TEMPLATE_COUNT, MAX_INTERVAL_DAYS, MAX_STEP_COUNT } from '../limits';
+import {
+  MAX_ASSET_TEMPLATE_COUNT,
+  MAX_INTERVAL_DAYS,
+  MAX_STEP_COUNT,
+  MAX_USER_TEAM_COUNT,
+} from '../limits';
 import { answerKindSchema, roleSchema, scheduleRuleSchema } from './enums';
 import {
   allowNull,
@@ -27,7 +32,10 @@ export const userRowSchema = z.object({
   id: idSchema,
   displayName: nameSchema,
   role: roleSchema,
-  teamIds: z.array(idSchema).transform((teamIds) => [...new Set(teamIds)]),
+  teamIds: z
+    .array(idSchema)
+    .max(MAX_USER_TEAM_COUNT, `Choose ${MAX_USER_TEAM_COUNT} teams or fewer`)
+    .transform((teamIds) => [...new Set(teamIds)]),
   active: z.boolean(),
 });
 export type UserRow = z.infer<typeof userRowSchema>;

@@ -25,6 +25,7 @@ import { expect, it } from 'vitest';
 import { startTestServer } from '../support/testServer';
 
 const PROPERTY_OPTIONS = { seed: 20270310, numRuns: 25 };
+const OVERLONG_LIST = Array(5000).fill(null);
 const EXTREME_VALUES = [
   ...[null, true, '', ' ', 'a\0b', '\ud800', '\\u0000', "'; drop table jobs; --", 'x'.repeat(5000)],
   ...[0, -1, 0.5, 2 ** 31 - 1, 2 ** 31, 2 ** 53, 1e308, 5e-324, [], [null], {}],
@@ -146,4 +147,17 @@ it('refuses a request over 10 MB', async () => {
   });
 
   expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
+});
+
+it.each([
+  ['500 steps', createUpsertItem('task_types', { ...createTaskTypeRow(), steps: OVERLONG_LIST })],
+  [
+    '500 teams',
+    createUpsertItem('users', createUserRow({ id: engineer.userId, teamIds: OVERLONG_LIST })),
+  ],
+  ['1000 answers', createSubmitItem(job, { answers: { ...OVERLONG_LIST } })],
+])('refuses more than %s before validating any of them', async (expectedLimit, item) => {
+  const { conflicts } = await admin.pushItems([item]);
+
+  expect(conflicts).toMatchObject([{ message: expect.stringContaining(expectedLimit) }]);
 });
