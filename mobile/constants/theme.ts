@@ -6,6 +6,7 @@ export const colors = {
   surface: '#ffffff',
   border: '#e5e7eb',
   inputBorder: '#8b93a1',
+  progressTrack: '#d1d5db',
   text: '#1f2937',
   secondaryText: '#4b5563',
   placeholderText: '#6b7280',
@@ -22,7 +23,7 @@ export const tones = {
 };
 export type Tone = keyof typeof tones;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { card: 12, input: 8, pill: 999 };
 export const fontSizes = { prompt: 22, title: 18, body: 16, secondary: 14, pill: 12 };
 export const iconSizes = { pill: 14, inline: 20, control: 24, illustration: 48 };

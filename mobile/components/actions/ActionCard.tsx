@@ -8,8 +8,8 @@ import { findAction, getActionReferences } from '@/services/actions/actionQuerie
 import { RiskPill } from '../risks/RiskPill';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
-import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
+import { ActionDescription } from './ActionDescription';
 import { ActionDueText } from './ActionDueText';
 import { ActionStatusPill } from './ActionStatusPill';
 
@@ -27,9 +27,10 @@ export function ActionCard({ action, isSiteShown = false }: Props): ReactNode {
 
   return (
     <Card onPress={isStored ? () => router.navigate(`/actions/${action.id}`) : undefined}>
-      <Text variant="strong" numberOfLines={isStored ? 4 : undefined}>
-        {action.description}
-      </Text>
+      <ActionDescription
+        description={action.description}
+        numberOfLines={isStored ? 4 : undefined}
+      />
       <WrapRow>
         <ActionStatusPill action={action} now={now} />
         {riskLevel && <RiskPill riskLevel={riskLevel} />}

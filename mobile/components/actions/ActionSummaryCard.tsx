@@ -7,8 +7,8 @@ import { PhotoGrid } from '../photos/PhotoGrid';
 import { RiskPill } from '../risks/RiskPill';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
-import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
+import { ActionDescription } from './ActionDescription';
 import { ActionStatusPill } from './ActionStatusPill';
 
 export function ActionSummaryCard({ details }: { details: ActionDetails }): ReactNode {
@@ -22,9 +22,7 @@ export function ActionSummaryCard({ details }: { details: ActionDetails }): Reac
         <ActionStatusPill action={action} now={now} />
         {riskLevel && <RiskPill riskLevel={riskLevel} />}
       </WrapRow>
-      <Text variant="title" selectable>
-        {action.description}
-      </Text>
+      <ActionDescription description={action.description} selectable />
       <PhotoGrid photos={findingPhotos} />
       <IconText icon="person-outline">Owner: {ownerName}</IconText>
       {overdueText === null ? (

@@ -15,6 +15,7 @@ import { ScrollScreen } from '../layout/Screen';
 import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { ActionDescription } from './ActionDescription';
 import { PhotosField } from './PhotosField';
 import { RestoredDraftBanner } from './RestoredDraftBanner';
 
@@ -47,9 +48,7 @@ export function CloseActionForm({ action }: { action: RemedialAction }): ReactNo
     >
       {isRestored && <RestoredDraftBanner />}
       <FormCard>
-        <Text variant="strong" numberOfLines={3}>
-          {action.description}
-        </Text>
+        <ActionDescription description={action.description} numberOfLines={3} />
         <FormTextField
           control={form.control}
           name="evidenceNote"

@@ -8,7 +8,7 @@ import { createAssignmentSchema } from '@/services/actions/actionForms';
 import { reassignAction } from '@/services/actions/updateAction';
 import { FormCard } from '../forms/FormCard';
 import { FormScreen } from '../forms/FormScreen';
-import { Text } from '../ui/Text';
+import { ActionDescription } from './ActionDescription';
 import { DueDateField, OwnerField } from './AssignmentFields';
 
 export function ReassignActionForm({ action }: { action: RemedialAction }): ReactNode {
@@ -26,9 +26,7 @@ export function ReassignActionForm({ action }: { action: RemedialAction }): Reac
       onSubmit={(values) => reassignAction(context, action.id, values)}
     >
       <FormCard>
-        <Text variant="strong" numberOfLines={3}>
-          {action.description}
-        </Text>
+        <ActionDescription description={action.description} numberOfLines={3} />
         <OwnerField control={form.control} name="ownerUserId" />
         <DueDateField control={form.control} name="due" />
       </FormCard>

@@ -1,11 +1,10 @@
-import { formatAnswerValue, isDecimal } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import type { ActionSubject } from '@/services/actions/actionSubjects';
 import { formatAssetName } from '@/services/assets/jobAssets';
-import { AssetResultPill, StepResultPill } from '../jobs/ResultPills';
+import { AssetResultPill } from '../jobs/ResultPills';
+import { StepState } from '../steps/StepState';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { WrapRow } from '../ui/WrapRow';
 
 /** Shows the finding that the action prompt is about. */
 export function SubjectCard({ subject }: { subject: ActionSubject }): ReactNode {
@@ -25,16 +24,10 @@ export function SubjectCard({ subject }: { subject: ActionSubject }): ReactNode 
       </Card>
     );
   }
-  const { step, answer, result } = subject;
   return (
     <Card>
-      <Text variant="strong">{step.prompt}</Text>
-      <WrapRow>
-        <StepResultPill result={result} />
-        {step.answerKind === 'number' && isDecimal(answer.value) && (
-          <Text variant="strong">{formatAnswerValue(step, answer.value)}</Text>
-        )}
-      </WrapRow>
+      <Text variant="strong">{subject.step.prompt}</Text>
+      <StepState outcome={subject} />
     </Card>
   );
 }

@@ -1,32 +1,38 @@
 import type { Asset } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
-import type { ChecklistItem } from '@/services/assets/assetChecklist';
-import { AssetResultPill } from '../jobs/ResultPills';
-import { PhotoGrid } from '../photos/PhotoGrid';
+import { StyleSheet, View } from 'react-native';
+import { spacing, targetSizes } from '@/constants/theme';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
-import { Pill } from '../ui/Pill';
-import { AssetDecision } from './AssetDecision';
 
-export function AssetCard({ asset, children }: { asset: Asset; children: ReactNode }): ReactNode {
+interface Props {
+  asset: Asset;
+  /** Shown beside the tag. The row is always high enough for them, so the list does not move. */
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
+export function AssetCard({ asset, controls, children }: Props): ReactNode {
   return (
     <Card title={asset.name}>
-      <IconText icon="pricetag-outline">{asset.tag || 'No tag'}</IconText>
+      <View style={styles.tagRow}>
+        <View style={styles.tag}>
+          <IconText icon="pricetag-outline">{asset.tag || 'No tag'}</IconText>
+        </View>
+        {controls}
+      </View>
       {children}
     </Card>
   );
 }
 
-export function ReadOnlyAssetCard({ item }: { item: ChecklistItem }): ReactNode {
-  return (
-    <AssetCard asset={item.asset}>
-      {item.check ? (
-        <AssetResultPill result={item.check.result} />
-      ) : (
-        <Pill label="Not checked" tone="neutral" icon="ellipse-outline" />
-      )}
-      <AssetDecision item={item} />
-      <PhotoGrid photos={item.photos} />
-    </AssetCard>
-  );
-}
+const styles = StyleSheet.create({
+  tagRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: targetSizes.standard,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
+  tag: { flex: 1, paddingVertical: spacing.xs },
+});

@@ -1,7 +1,7 @@
+import { assetResultSchema } from '@fieldvouch/domain';
 import type { AssetResult, Job } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCommand } from '@/hooks/useCommand';
 import { useAdapters } from '@/hooks/useRuntime';
 import { useServiceContext } from '@/hooks/useSession';
@@ -15,14 +15,13 @@ import {
 } from '@/services/assets/assetChecks';
 import { formatAssetName } from '@/services/assets/jobAssets';
 import { canDeleteJobPhoto, deleteJobPhoto } from '@/services/jobs/jobPhotos';
+import { ResultButtons } from '../jobs/ResultButtons';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { WrapRow } from '../ui/WrapRow';
 import { AssetCard } from './AssetCard';
 import { AssetDecision } from './AssetDecision';
-import { AssetResultButtons } from './AssetResultButtons';
 
 interface Props {
   job: Job;
@@ -59,10 +58,26 @@ export function EditableAssetCard({ job, item, isCameraDenied }: Props): ReactNo
     if (isConfirmed) clearAssetCheck(context, reference);
   });
 
+  const checkControls = check && (
+    <>
+      {!isCameraDenied && (
+        <AddPhotoButton
+          variant="icon"
+          onCapture={(photo) => addAssetPhoto(context, reference, photo)}
+        />
+      )}
+      {canClearAssetCheck(context.userId, job, check, photos) && (
+        <Button variant="plain" label="Clear" onPress={clearCommand.run} />
+      )}
+    </>
+  );
+
   return (
-    <AssetCard asset={asset}>
-      <AssetResultButtons
+    <AssetCard asset={asset} controls={checkControls}>
+      <ResultButtons
+        isCompact
         label={formatAssetName(asset)}
+        results={assetResultSchema.options}
         value={check?.result ?? null}
         onSelect={markCommand.run}
       />
@@ -80,18 +95,6 @@ export function EditableAssetCard({ job, item, isCameraDenied }: Props): ReactNo
         canDelete={(photo) => canDeleteJobPhoto(context.userId, job, photo)}
         onDelete={(photo) => deleteJobPhoto(context, photo)}
       />
-      {check && (
-        <WrapRow style={styles.controls}>
-          {!isCameraDenied && (
-            <AddPhotoButton onCapture={(photo) => addAssetPhoto(context, reference, photo)} />
-          )}
-          {canClearAssetCheck(context.userId, job, check, photos) && (
-            <Button variant="plain" label="Clear" onPress={clearCommand.run} />
-          )}
-        </WrapRow>
-      )}
     </AssetCard>
   );
 }
-
-const styles = StyleSheet.create({ controls: { justifyContent: 'space-between' } });

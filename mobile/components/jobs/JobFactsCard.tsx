@@ -1,10 +1,9 @@
 import { formatCoordinates, formatPercentage, isJobOpen } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import type { JobDetails } from '@/database/queries/jobs';
-import { getAssigneeName } from '@/database/queries/setup';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import { formatRelativeDateTime } from '@/services/dateFormats';
+import { AssigneeText } from '../schedules/AssigneeText';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
 import { Pill } from '../ui/Pill';
@@ -19,7 +18,6 @@ export function JobFactsCard({
   details: JobDetails;
 }): ReactNode {
   const now = useNow();
-  const assigneeName = useLiveQuery(getAssigneeName, job);
   const isSignedOff = !isJobOpen(job);
 
   return (
@@ -37,9 +35,7 @@ export function JobFactsCard({
       <JobDueText job={job} now={now} />
       <IconText icon="business-outline">{site.customerName}</IconText>
       {site.address !== null && <IconText icon="map-outline">{site.address}</IconText>}
-      <IconText icon={job.assigneeTeamId === null ? 'person-outline' : 'people-outline'}>
-        {assigneeName}
-      </IconText>
+      <AssigneeText assignment={job} />
       {job.startedAt !== null && (
         <IconText icon="play-outline">
           Started {formatRelativeDateTime(job.startedAt, now)}

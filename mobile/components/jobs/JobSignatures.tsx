@@ -1,44 +1,18 @@
 import { findEffectiveSignature } from '@fieldvouch/domain';
-import type { Signature } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
 import type { JobDetails } from '@/database/queries/jobs';
-import { RecordOrigin } from '../review/RecordOrigin';
-import { SignatureImage } from '../signatures/SignatureImage';
-import { Card } from '../ui/Card';
+import { SignatureCard } from '../review/SignatureCard';
 
-function SignatureCard({
-  verb,
-  signature,
-}: {
-  verb: string;
-  signature: Signature | null;
-}): ReactNode {
-  if (!signature) return null;
-  return (
-    <Card title={`${verb} by ${signature.signerName}`}>
-      <SignatureImage svgPath={signature.svgPath} signerName={signature.signerName} />
-      <RecordOrigin record={signature} recordedAt={signature.signedAt} />
-    </Card>
-  );
-}
-
-export function JobSignatures({
-  details: { job, signatures },
-}: {
-  details: JobDetails;
-}): ReactNode {
+/** The signatures of the job's latest sign-off and of its approval. */
+export function JobSignatures({ details }: { details: JobDetails }): ReactNode {
+  const { job, signatures } = details;
+  const signOff = findEffectiveSignature(signatures, 'engineer', job.submittedBy);
+  const approval =
+    job.approvedAt !== null && findEffectiveSignature(signatures, 'approver', job.approvedBy);
   return (
     <>
-      <SignatureCard
-        verb="Signed"
-        signature={findEffectiveSignature(signatures, 'engineer', job.submittedBy)}
-      />
-      {job.approvedAt !== null && (
-        <SignatureCard
-          verb="Approved"
-          signature={findEffectiveSignature(signatures, 'approver', job.approvedBy)}
-        />
-      )}
+      {signOff && <SignatureCard signature={signOff} details={details} />}
+      {approval && <SignatureCard signature={approval} details={details} />}
     </>
   );
 }

@@ -1,56 +1,45 @@
+import type { Role } from '@fieldvouch/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks/useAccount';
-import { useSession, useSyncState } from '@/hooks/useSession';
 import type { MyJobsFilter } from '@/services/jobs/myJobs';
-import { EmptyState, LoadingState } from '../ui/EmptyState';
+import { ListEmptyState } from '../layout/ListEmptyState';
+import type { EmptyStateProps } from '../ui/EmptyState';
 
-/** Until the first sync finishes, an empty list does not mean that there are no jobs. */
-function FirstSyncState(): ReactNode {
-  const { syncEngine } = useSession();
-  const hasFailed = useSyncState((state) => state.lastFailure !== null && !state.isSyncing);
-  if (!hasFailed) return <LoadingState message="Getting your jobs…" />;
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="Your jobs have not arrived yet"
-      message="The first download needs a connection. After that, you can work without one."
-      action={{ label: 'Retry', onPress: () => void syncEngine.syncRecords() }}
-    />
-  );
+const INSTRUCTIONS_BY_ROLE: Record<Role, Pick<EmptyStateProps, 'message' | 'action'>> = {
+  engineer: {
+    message:
+      'Jobs appear here when a supervisor schedules them for you or your team. Pull down to check.',
+  },
+  supervisor: {
+    message: 'Only jobs for you or your teams appear here. Assign jobs in Schedule.',
+    action: { label: 'Open Schedule', onPress: () => router.navigate('/schedules') },
+  },
+  admin: {
+    message:
+      'Only jobs for you or your teams appear here. Add sites and task types in Setup, then assign jobs in Schedule.',
+    action: { label: 'Open Setup', onPress: () => router.navigate('/setup') },
+  },
+};
+
+interface Props {
+  filter: MyJobsFilter;
+  searchText: string;
 }
 
-export function MyJobsEmptyState({
-  filter,
-  isSearching,
-}: {
-  filter: MyJobsFilter;
-  isSearching: boolean;
-}): ReactNode {
-  const { lastSyncedAt } = useAccount();
-  if (lastSyncedAt === null) return <FirstSyncState />;
-  if (isSearching) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title="No matching jobs"
-        message="Try another site or task type."
-      />
-    );
-  }
-  if (filter === 'done') {
-    return (
-      <EmptyState
-        icon="checkmark-done-outline"
-        title="No finished jobs"
-        message="Jobs appear here once you submit them."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="clipboard-outline"
-      title="No jobs assigned"
-      message="Jobs appear here when a supervisor schedules them for you or your team. Pull down to check."
-    />
-  );
+export function MyJobsEmptyState({ filter, searchText }: Props): ReactNode {
+  const { user } = useAccount();
+  const statesByFilter: Record<MyJobsFilter, EmptyStateProps> = {
+    open: {
+      icon: 'clipboard-outline',
+      title: 'No jobs assigned',
+      ...INSTRUCTIONS_BY_ROLE[user.role],
+    },
+    done: {
+      icon: 'checkmark-done-outline',
+      title: 'No finished jobs',
+      message: 'Jobs appear here once you submit them.',
+    },
+  };
+  return <ListEmptyState pluralNoun="jobs" searchText={searchText} {...statesByFilter[filter]} />;
 }

@@ -7,7 +7,7 @@ import { useAdapters } from '@/hooks/useRuntime';
 import { useServiceContext } from '@/hooks/useSession';
 import { formatRelativeDateTime } from '@/services/dateFormats';
 import { findEarlierOpenJob, startJob } from '@/services/jobs/startJob';
-import { ErrorBanner } from '../ui/Banner';
+import { SubmitFooter } from '../forms/SubmitFooter';
 import { Button } from '../ui/Button';
 
 /** Start, Reopen or Continue, for an open job of the user's. */
@@ -43,14 +43,5 @@ export function StartJobButton({ job }: { job: Job }): ReactNode {
   }
 
   if (job.status === 'in_progress') return <Button label="Continue" onPress={continueJob} />;
-  return (
-    <>
-      <ErrorBanner message={startCommand.errorMessage} />
-      <Button
-        label={isReturned ? 'Reopen' : 'Start'}
-        isPending={startCommand.isPending}
-        onPress={startCommand.run}
-      />
-    </>
-  );
+  return <SubmitFooter label={isReturned ? 'Reopen' : 'Start'} command={startCommand} />;
 }

@@ -1,9 +1,10 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks/useAccount';
 import { useSession, useSyncState } from '@/hooks/useSession';
 import { EmptyState, LoadingState } from '../ui/EmptyState';
+import type { EmptyStateProps } from '../ui/EmptyState';
 
-interface Props extends ComponentProps<typeof EmptyState> {
+interface Props extends EmptyStateProps {
   /** What the list holds, such as "jobs". */
   pluralNoun: string;
   searchText: string;
@@ -19,13 +20,13 @@ export function ListEmptyState({ pluralNoun, searchText, ...emptyStateProps }: P
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title={`The ${pluralNoun} have not arrived yet`}
+        title={`Your ${pluralNoun} have not arrived yet`}
         message="The first download needs a connection. After that, you can work without one."
         action={{ label: 'Retry', onPress: () => void syncEngine.syncRecords() }}
       />
     );
   }
-  if (lastSyncedAt === null) return <LoadingState message={`Getting the ${pluralNoun}…`} />;
+  if (lastSyncedAt === null) return <LoadingState message={`Getting your ${pluralNoun}…`} />;
   if (searchText.trim() !== '') {
     return (
       <EmptyState

@@ -1,5 +1,4 @@
 import { formatCount } from '@fieldvouch/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '@/constants/theme';
@@ -9,6 +8,7 @@ import { useIsOnline } from '@/hooks/useSession';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { openSyncStatus } from './navigation';
 
 /** The connection state and the number of unsynced changes. Opens Sync status. */
 export function SyncBadge(): ReactNode {
@@ -22,7 +22,7 @@ export function SyncBadge(): ReactNode {
   return (
     <Touchable
       aria-label={`${connectionLabel}, ${countLabel}`}
-      onPress={() => router.navigate('/sync-status')}
+      onPress={openSyncStatus}
       style={styles.badge}
     >
       <View style={styles.row}>

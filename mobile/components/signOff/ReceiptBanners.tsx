@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Tone } from '@/constants/theme';
 import type { JobDetails } from '@/database/queries/jobs';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { formatReceiptTitle, getReceipt } from '@/services/jobs/receipt';
 import type { DeliveryState } from '@/services/jobs/receipt';
+import { openSyncStatus } from '../layout/navigation';
 import { Banner } from '../ui/Banner';
 import { UrgentActionBanners } from './UrgentActionBanners';
 
@@ -22,10 +22,7 @@ const NOTICES: Record<DeliveryState, { tone: Tone; message: string }> = {
   delivered: { tone: 'pass', message: 'There is nothing left to send.' },
 };
 
-const SYNC_STATUS_ACTION = {
-  label: 'Open Sync status',
-  onPress: (): void => router.navigate('/sync-status'),
-};
+const SYNC_STATUS_ACTION = { label: 'Open Sync status', onPress: openSyncStatus };
 
 /** Says how much of a submitted job the office has, and follows each sync. */
 export function ReceiptBanners({ details }: { details: JobDetails }): ReactNode {

@@ -13,6 +13,7 @@ import { submitJob } from '@/services/jobs/submitJob';
 import type { SignOff } from '@/services/jobs/submitJob';
 import { FormTextField } from '../forms/FormTextField';
 import { ReturnReasonBanner } from '../jobs/ReturnReasonBanner';
+import { DoubleTapGuard } from '../layout/DoubleTapGuard';
 import { ScrollScreen } from '../layout/Screen';
 import { SignatureField } from '../signatures/SignatureField';
 import { Banner, ErrorBanner } from '../ui/Banner';
@@ -53,7 +54,13 @@ export function SignOffForm({ details }: { details: JobDetails }): ReactNode {
       footer={
         <>
           <ErrorBanner message={wasSubmitBlocked ? blockerMessage : submitCommand.errorMessage} />
-          <Button label="Submit" isPending={submitCommand.isPending} onPress={submitCommand.run} />
+          <DoubleTapGuard>
+            <Button
+              label="Submit"
+              isPending={submitCommand.isPending}
+              onPress={submitCommand.run}
+            />
+          </DoubleTapGuard>
         </>
       }
     >

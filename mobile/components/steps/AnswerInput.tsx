@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import type { HapticFeedback } from '@/adapters/types/deviceAdapters';
 import type { AnswerEditor } from '@/hooks/useAnswerEditor';
 import { useAdapters } from '@/hooks/useRuntime';
+import { ResultButtons } from '../jobs/ResultButtons';
 import { Chip } from '../ui/Chip';
 import { AnswerTextField } from './AnswerTextField';
-import { PassFailButtons } from './PassFailButtons';
 import { ReadingField } from './ReadingField';
 
 const HAPTICS: Partial<Record<StepResult, HapticFeedback>> = { pass: 'success', fail: 'error' };
@@ -37,7 +37,14 @@ export function AnswerInput({ step, editor, onFail }: Props): ReactNode {
 
   switch (step.answerKind) {
     case 'passfail':
-      return <PassFailButtons value={value} onSelect={commitValue} />;
+      return (
+        <ResultButtons
+          label="Answer"
+          results={['pass', 'fail', 'na']}
+          value={value}
+          onSelect={commitValue}
+        />
+      );
     case 'number':
       return (
         <>

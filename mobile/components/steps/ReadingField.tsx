@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderRightColor: colors.inputBorder,
     backgroundColor: colors.background,
   },
-  unit: { maxWidth: '35%', paddingHorizontal: spacing.md },
+  unit: { maxWidth: '40%', paddingLeft: spacing.xs, paddingRight: spacing.md },
   result: { justifyContent: 'space-between', minHeight: spacing.xl },
   limits: { flexShrink: 1 },
 });

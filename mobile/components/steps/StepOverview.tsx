@@ -4,6 +4,7 @@ import type { JobDetails } from '@/database/queries/jobs';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { calculateStepProgress } from '@/services/jobs/stepProgress';
 import { findSubmitBlockers } from '@/services/jobs/submitBlockers';
+import { AssetSummaryCard } from '../assets/AssetSummaryCard';
 import { ReturnReasonBanner } from '../jobs/ReturnReasonBanner';
 import { StepProgressBar } from '../jobs/StepProgressBar';
 import { CardList } from '../layout/CardList';
@@ -47,6 +48,7 @@ export function StepOverview({ details }: { details: JobDetails }): ReactNode {
             </Card>
           </>
         }
+        ListFooterComponent={<AssetSummaryCard details={details} />}
       />
     </Screen>
   );

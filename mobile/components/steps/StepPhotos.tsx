@@ -15,7 +15,10 @@ export function StepPhotos({ job, outcome }: { job: Job; outcome: StepOutcome })
         canDelete={(photo) => canDeleteJobPhoto(context.userId, job, photo)}
         onDelete={(photo) => deleteJobPhoto(context, photo)}
       />
-      <AddPhotoButton onCapture={(photo) => addStepPhoto(context, stepReference, photo)} />
+      <AddPhotoButton
+        variant={outcome.step.answerKind === 'photo' ? 'large' : 'standard'}
+        onCapture={(photo) => addStepPhoto(context, stepReference, photo)}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import { formatShortDate } from '@/services/dateFormats';
 import { findPreviousAnswer } from '@/services/jobs/previousAnswer';
-import { truncateText } from '@/services/jobs/truncateText';
+import { truncateText } from '@/services/textExcerpts';
 import { IconText } from '../ui/IconText';
 import { Text } from '../ui/Text';
 

@@ -3,7 +3,7 @@ import type { StepOutcome } from '@fieldvouch/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import type { JobDetails } from '@/database/queries/jobs';
 import { useAnswerEditor } from '@/hooks/useAnswerEditor';
@@ -11,6 +11,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePermission } from '@/hooks/usePermission';
 import { useServiceContext } from '@/hooks/useSession';
 import { formatStepNames, isStepUndecided } from '@/services/jobs/submitBlockers';
+import { DoubleTapGuard } from '../layout/DoubleTapGuard';
 import { closeScreen } from '../layout/navigation';
 import { ScrollScreen } from '../layout/Screen';
 import { ErrorBanner } from '../ui/Banner';
@@ -25,7 +26,7 @@ interface Props {
   isFromSignOff: boolean;
 }
 
-/** One step and the moves from it. Its `key` must change with the step. */
+/** One step and its navigation buttons. Its `key` must change with the step. */
 export function StepScreen({ details, outcome, isFromSignOff }: Props): ReactNode {
   const { job, outcomes } = details;
   const { database } = useServiceContext();
@@ -55,6 +56,10 @@ export function StepScreen({ details, outcome, isFromSignOff }: Props): ReactNod
     router.navigate(`/jobs/${job.id}/raise-action?stepId=${stepId}`);
   }
 
+  function requestDecision(): void {
+    if (isStepUndecided(database, job.id, stepId)) openActionPrompt();
+  }
+
   /** Calls `navigate` only when everything that the user entered is complete and saved. */
   function leaveStep(navigate: () => void): void {
     if (!editor.saveEdits()) return;
@@ -64,7 +69,7 @@ export function StepScreen({ details, outcome, isFromSignOff }: Props): ReactNod
     navigate();
   }
 
-  function moveForward(): void {
+  function openNextScreen(): void {
     if (isStepUndecided(database, job.id, stepId)) openActionPrompt();
     else if (isFromSignOff) closeScreen();
     else if (nextStep) router.setParams({ stepId: nextStep.id });
@@ -81,7 +86,7 @@ export function StepScreen({ details, outcome, isFromSignOff }: Props): ReactNod
           <ErrorBanner
             message={editor.saveErrorMessage ?? (refusalCause && refusalMessages[refusalCause])}
           />
-          <View style={styles.buttons}>
+          <DoubleTapGuard style={styles.buttons}>
             {!isFromSignOff && (
               <Button
                 variant="secondary"
@@ -93,10 +98,10 @@ export function StepScreen({ details, outcome, isFromSignOff }: Props): ReactNod
             )}
             <Button
               label={isFromSignOff ? 'Return to Sign-off' : sequenceLabel}
-              onPress={() => leaveStep(moveForward)}
+              onPress={() => leaveStep(openNextScreen)}
               style={styles.forwardButton}
             />
-          </View>
+          </DoubleTapGuard>
         </>
       }
     >
@@ -108,9 +113,7 @@ export function StepScreen({ details, outcome, isFromSignOff }: Props): ReactNod
         details={details}
         outcome={outcome}
         editor={editor}
-        onFinding={() => {
-          if (isStepUndecided(database, job.id, stepId)) openActionPrompt();
-        }}
+        onFinding={requestDecision}
         onOpenPrompt={openActionPrompt}
       />
     </ScrollScreen>

@@ -1,7 +1,7 @@
 import { formatAnswerValue, formatCount, isDecimal } from '@fieldvouch/domain';
 import type { StepOutcome } from '@fieldvouch/domain';
 import type { ReactNode } from 'react';
-import { truncateText } from '@/services/jobs/truncateText';
+import { truncateText } from '@/services/textExcerpts';
 import { ActionNeededPill, StepResultPill } from '../jobs/ResultPills';
 import { IconText } from '../ui/IconText';
 import { Pill } from '../ui/Pill';

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 
-interface Props {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   /** Says what to do next. */
@@ -14,7 +14,7 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
-export function EmptyState({ icon, title, message, action }: Props): ReactNode {
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       <Icon name={icon} size="illustration" color={colors.primary} />

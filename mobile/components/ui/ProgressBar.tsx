@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     height: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.progressTrack,
   },
   fill: { height: '100%', borderRadius: radii.pill },
 });

@@ -5,7 +5,7 @@ import {
   isDecimal,
   MAX_TEXT_LENGTH,
 } from '@fieldvouch/domain';
-import type { Asset, AssetCheck, StepAnswer, StepResult, StepTemplate } from '@fieldvouch/domain';
+import type { Asset, AssetCheck, StepAnswer, StepOutcome } from '@fieldvouch/domain';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findJobDetails } from '@/database/queries/jobs';
 import type { JobDetails } from '@/database/queries/jobs';
@@ -15,11 +15,9 @@ import { formatAssetName } from '../assets/jobAssets';
 /** Names a step or an asset of a job. With neither, it names a hazard that is on no step. */
 export type ActionTarget = { jobId: string; stepId?: string; assetId?: string };
 
-interface StepFinding {
+interface StepFinding extends StepOutcome {
   kind: 'step';
-  step: StepTemplate;
   answer: StepAnswer;
-  result: StepResult;
 }
 
 interface AssetFinding {
@@ -44,8 +42,7 @@ export function findActionSubject(
   if (stepId !== undefined) {
     const outcome = details.outcomes.find(({ step }) => step.id === stepId);
     if (!outcome?.answer) return null;
-    const { step, answer, result } = outcome;
-    return { ...source, kind: 'step', step, answer, result };
+    return { ...source, ...outcome, kind: 'step', answer: outcome.answer };
   }
   if (assetId !== undefined) {
     const asset = findRecord(database, 'assets', assetId);

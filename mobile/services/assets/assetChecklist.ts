@@ -2,6 +2,7 @@ import { isSameName } from '@fieldvouch/domain';
 import type { AssetTemplate, Job, Photo, RemedialAction } from '@fieldvouch/domain';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { findJobDetails } from '@/database/queries/jobs';
+import type { JobDetails } from '@/database/queries/jobs';
 import { selectAssetTemplateChoices } from '@/database/queries/setup';
 import { findUndecidedAssetChecks } from '../actions/actionDecisions';
 import { getJobAccess } from '../jobs/jobAccess';
@@ -25,20 +26,27 @@ export interface AssetChecklist {
   unrecordedTemplates: AssetTemplate[];
 }
 
-export function findAssetChecklist(database: SqliteDatabase, jobId: string): AssetChecklist | null {
-  const details = findJobDetails(database, jobId);
-  const access = getJobAccess(database, jobId);
-  if (!details || access === 'removed') return null;
-
-  const { job } = details;
+export function selectChecklistItems(
+  database: SqliteDatabase,
+  details: JobDetails,
+): ChecklistItem[] {
   const undecidedAssetIds = findUndecidedAssetChecks(details).map((check) => check.assetId);
-  const items = selectJobAssets(database, job).map(({ asset, check }) => ({
+  return selectJobAssets(database, details.job).map(({ asset, check }) => ({
     asset,
     check,
     photos: details.photos.filter((photo) => photo.assetCheckId === check?.id),
     actions: details.actions.filter((action) => action.assetId === asset.id),
     isUndecided: undecidedAssetIds.includes(asset.id),
   }));
+}
+
+export function findAssetChecklist(database: SqliteDatabase, jobId: string): AssetChecklist | null {
+  const details = findJobDetails(database, jobId);
+  const access = getJobAccess(database, jobId);
+  if (!details || access === 'removed') return null;
+
+  const { job } = details;
+  const items = selectChecklistItems(database, details);
   const unrecordedTemplates = selectAssetTemplateChoices(database, job.taskTypeId).filter(
     (template) =>
       !items.some(

@@ -5,7 +5,7 @@ import { findJobDetails } from '@/database/queries/jobs';
 import type { JobDetails } from '@/database/queries/jobs';
 import { findRecord, selectRecords } from '@/database/records';
 import { findUndecidedAssetChecks, findUndecidedSteps } from '../actions/actionDecisions';
-import { truncateText } from './truncateText';
+import { truncateText } from '../textExcerpts';
 
 /** "Undecided" means that it has neither a remedial action nor a "no action" note. */
 export interface SubmitBlockers {

@@ -10,15 +10,17 @@ import {
 import { act, screen } from 'expo-router/testing-library';
 import { findJobDetails } from '@/database/queries/jobs';
 import { saveRecords } from '@/database/records';
-import { doubleTapButton } from '../support/doubleTap';
+import { doubleTapButton, pressGuardedButton } from '../support/doubleTap';
 import { enterText, openMenuItem, pressButton, pressControl } from '../support/interactions';
+import { takePhoto } from '../support/jobScreens';
 import {
   advanceTime,
   createScreenTestPhone,
   renderApp,
   renderSignedInApp,
 } from '../support/renderApp';
-import { saveAnswer, startTestJob } from '../support/startedJob';
+import { answerStep } from '../support/phoneOperations';
+import { startTestJob } from '../support/startedJob';
 
 const SYNC_INTERVAL_MS = 15 * 60_000;
 
@@ -50,7 +52,7 @@ async function setConnected(isConnected) {
 
 async function signAndSubmit() {
   await pressButton('Draw signature');
-  await pressButton('Submit');
+  await pressGuardedButton('Submit');
 }
 
 it('acceptance check 4 (Offline job): a job signed offline reaches the Review Queue on reconnect', async () => {
@@ -62,13 +64,14 @@ it('acceptance check 4 (Offline job): a job signed offline reaches the Review Qu
   await pressButton(/Riverside Court/);
   await pressButton('Start');
   await enterText('Reading', '54');
-  await pressButton('Next');
+  await pressGuardedButton('Next');
   await pressControl('radio', 'Critical');
   await pressButton('Create action');
-  await pressButton('Next');
+  await pressGuardedButton('Next');
   await pressControl('radio', 'Pass');
-  for (const name of ['Next', 'Add photo', 'Take photo', 'Use photo', 'Finish'])
-    await pressButton(name);
+  await pressGuardedButton('Next');
+  await takePhoto();
+  await pressGuardedButton('Finish');
   await signAndSubmit();
   expectText('Saved on this phone');
   expectText('Phone the office now');
@@ -184,7 +187,7 @@ describe('Sign-off', () => {
     ({ phone, job } = await startTestJob(organisation, createScreenTestPhone(server), [
       { prompt: 'The tank lid is on' },
     ]));
-    saveAnswer(phone, job, { value });
+    answerStep(phone, job, { value });
     await renderApp(phone, `/jobs/${job.id}/sign-off`);
   }
 
@@ -208,7 +211,7 @@ describe('Sign-off', () => {
 
     await pressControl('link', /The tank lid is on/);
     await pressControl('radio', 'Pass');
-    await pressButton('Return to Sign-off');
+    await pressGuardedButton('Return to Sign-off');
     await signAndSubmit();
 
     expect(getJobStatus()).toBe('submitted');
@@ -221,7 +224,8 @@ describe('Sign-off', () => {
   ])('blocks Submit with %s and says why', async (_description, buttonNames) => {
     await openSignOff('pass');
 
-    for (const name of [...buttonNames, 'Submit']) await pressButton(name);
+    for (const name of buttonNames) await pressButton(name);
+    await pressGuardedButton('Submit');
 
     expectText(/Sign before you submit/);
     expect(getJobStatus()).toBe('in_progress');
@@ -253,7 +257,7 @@ describe('Sign-off', () => {
     await changeAnswerAsTeammate();
     await advanceTime(SYNC_INTERVAL_MS);
 
-    await pressButton('Submit');
+    await pressGuardedButton('Submit');
 
     expectText('This job has changed');
     expect(getJobStatus()).toBe('in_progress');
@@ -268,11 +272,31 @@ describe('Sign-off', () => {
     expect(await screen.findByText('Check this job and sign again')).toBeOnTheScreen();
   });
 
-  it('returns to My Jobs from the receipt', async () => {
+  it('keeps the receipt open when the second tap on Submit lands on Done', async () => {
     await openSignOff('pass');
     await signAndSubmit();
 
     await pressButton('Done');
+
+    expect(screen.getByRole('heading', { name: 'Job submitted' })).toBeOnTheScreen();
+  });
+
+  it('keeps the signature across a visit to Sync status', async () => {
+    await openSignOff('pass');
+    await pressButton('Draw signature');
+
+    await pressButton('Online, all synced');
+    await pressButton('Go back');
+    await pressGuardedButton('Submit');
+
+    expect(getJobStatus()).toBe('submitted');
+  });
+
+  it('returns to My Jobs from the receipt', async () => {
+    await openSignOff('pass');
+    await signAndSubmit();
+
+    await pressGuardedButton('Done');
 
     expect(screen.getByRole('heading', { name: 'My Jobs' })).toBeOnTheScreen();
   });

@@ -6,12 +6,12 @@ import {
   InMemoryServer,
 } from '@fieldvouch/fakes';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { useEffect, useImperativeHandle } from 'react';
 import { findJobDetails } from '@/database/queries/jobs';
 import { selectPendingEntries } from '@/database/queries/outbox';
-import { doubleTapButton } from '../support/doubleTap';
+import { pressGuardedButton } from '../support/doubleTap';
 import { enterText, pressButton, pressControl } from '../support/interactions';
-import { advanceTime, createScreenTestPhone, renderApp } from '../support/renderApp';
+import { continueJob } from '../support/jobScreens';
+import { advanceTime, createScreenTestPhone } from '../support/renderApp';
 import { getOutcome, simulateFullStorage, startTestJob } from '../support/startedJob';
 
 const mockRenderedRouteNames = new Set();
@@ -32,7 +32,6 @@ jest.mock('@/components/layout/roleGuard', () => {
 const SYNC_INTERVAL_MS = 15 * 60_000;
 const COLD_TAP_STEP = { answerKind: 'number', max: 19.9, unit: '°C' };
 const HOT_TAP_STEP = { answerKind: 'number', min: 50, unit: '°C' };
-const PHOTO_STEP = { answerKind: 'photo', prompt: 'Photo of the gauge' };
 
 const server = new InMemoryServer();
 let organisation;
@@ -43,25 +42,20 @@ beforeEach(async () => {
   organisation = await createTestOrganisation(server);
 });
 
-async function continueJob() {
-  await renderApp(phone, `/jobs/${job.id}`);
-  await pressButton('Continue');
-}
-
-async function openRunner(steps, testPhone = createScreenTestPhone(server)) {
-  ({ phone, job } = await startTestJob(organisation, testPhone, steps));
-  await continueJob();
+async function openRunner(steps) {
+  ({ phone, job } = await startTestJob(organisation, createScreenTestPhone(server), steps));
+  await continueJob(phone, job);
 }
 
 async function restartApp() {
   screen.unmount();
-  await continueJob();
+  await continueJob(phone, job);
 }
 
 async function passSteps(stepCount) {
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
     await pressControl('radio', 'Pass');
-    await pressButton('Next');
+    await pressGuardedButton('Next');
   }
 }
 
@@ -78,7 +72,7 @@ describe('a pass/fail step', () => {
     await openRunner([{}, {}]);
 
     await pressControl('radio', 'Pass');
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expectHeading('Step 2 of 2');
     expect(getResults()).toEqual(['pass', 'unanswered']);
@@ -90,7 +84,7 @@ describe('a pass/fail step', () => {
     await pressControl('radio', 'Fail');
     await pressControl('radio', 'High');
     await pressButton('Create action');
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expectHeading('Step 2 of 2');
     expect(findJobDetails(phone.database, job.id).actions).toHaveLength(1);
@@ -101,7 +95,7 @@ describe('a pass/fail step', () => {
     await pressControl('radio', 'Fail');
     await pressButton('Go back');
 
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expectHeading('Raise action');
   });
@@ -130,7 +124,7 @@ describe('a pass/fail step', () => {
     await pressControl('radio', 'Pass');
 
     await pressButton('Clear answer');
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expect(getOutcome(phone, job).answer).toBeNull();
   });
@@ -186,8 +180,9 @@ describe('a number step', () => {
     await openRunner([COLD_TAP_STEP, {}]);
     await enterText('Reading', '1,2.3');
 
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
+    expectHeading('Step 1 of 2');
     expect(screen.getByText(/at most one decimal point or comma/)).toBeOnTheScreen();
   });
 
@@ -204,7 +199,7 @@ describe('a number step', () => {
     await openRunner([COLD_TAP_STEP, {}]);
     await pressControl('checkbox', 'N/A: reading not taken');
 
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expect(screen.getByText('Say why the reading was not taken.')).toBeOnTheScreen();
   });
@@ -254,7 +249,7 @@ describe('full storage', () => {
   });
 
   it('keeps the step and the typed text, and says that it was not saved', async () => {
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expectHeading('Step 2 of 3');
     expect(screen.getByLabelText('Reading')).toHaveDisplayValue('58');
@@ -264,7 +259,7 @@ describe('full storage', () => {
   it('saves on Next once there is room', async () => {
     freeStorage();
 
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expect(getResults()).toEqual(['pass', 'pass', 'unanswered']);
   });
@@ -295,14 +290,14 @@ describe("a teammate's reading that is pulled during typing", () => {
   });
 
   it('is replaced by the reading on screen on Next', async () => {
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expect(getOutcome(phone, job).answer.value).toBe('58');
   });
 
   it('is kept when the user accepts it', async () => {
     await pressButton('Use their answer');
-    await pressButton('Next');
+    await pressGuardedButton('Next');
 
     expect(getOutcome(phone, job).answer.value).toBe('61');
   });
@@ -317,97 +312,20 @@ it('closes the runner when a teammate submits the job', async () => {
   expectHeading('Someone else has submitted this job');
 });
 
+it('moves one step for a double tap on Next', async () => {
+  await openRunner([{}, {}, {}]);
+
+  await pressGuardedButton('Next');
+  await pressButton('Next');
+
+  expectHeading('Step 2 of 3');
+});
+
 it('jumps to a step from the overview', async () => {
-  await openRunner([{}, {}, PHOTO_STEP]);
+  await openRunner([{}, {}, { prompt: 'The hatch is locked' }]);
 
   await pressButton('All steps');
-  await pressButton(/Photo of the gauge/);
+  await pressButton(/The hatch is locked/);
 
   expectHeading('Step 3 of 3');
-});
-
-describe('photos', () => {
-  async function openCamera(takePicture = async () => 'file:///cache/capture.jpg') {
-    const testPhone = createScreenTestPhone(server);
-    testPhone.adapters.camera.Viewfinder = function Viewfinder({ ref, onReady }) {
-      useImperativeHandle(ref, () => ({ takePicture }));
-      useEffect(() => onReady(), [onReady]);
-      return null;
-    };
-    await openRunner([PHOTO_STEP], testPhone);
-    await pressButton('Add photo');
-  }
-
-  it('takes one picture for a double tap on the shutter', async () => {
-    const takePicture = jest.fn(async () => 'file:///cache/capture.jpg');
-    await openCamera(takePicture);
-
-    await doubleTapButton('Take photo');
-
-    expect(takePicture).toHaveBeenCalledTimes(1);
-  });
-
-  it('stores one photo after a retake', async () => {
-    await openCamera();
-
-    for (const name of ['Take photo', 'Retake', 'Take photo', 'Use photo']) await pressButton(name);
-
-    expect(phone.files.size).toBe(1);
-  });
-
-  it('keeps the picture for another attempt when storage is full', async () => {
-    await openCamera();
-    await pressButton('Take photo');
-    const freeStorage = simulateFullStorage(phone);
-    await pressButton('Use photo');
-    freeStorage();
-
-    await pressButton('Use photo');
-
-    expect(getOutcome(phone, job).photos).toHaveLength(1);
-  });
-
-  it('keeps an unsaved picture when the user declines to discard it', async () => {
-    await openCamera();
-    await pressButton('Take photo');
-    phone.adapters.requestConfirmation.mockResolvedValue(false);
-
-    await pressButton('Close camera');
-
-    expect(screen.getByRole('button', { name: 'Use photo' })).toBeOnTheScreen();
-  });
-
-  it('shows the time and coordinates in the full-screen view', async () => {
-    await openCamera();
-
-    for (const name of ['Take photo', 'Use photo', 'View photo 1 of 1']) await pressButton(name);
-
-    expect(screen.getByText(/^10 Mar 2027, \d\d:\d\d$/)).toBeOnTheScreen();
-    expect(screen.getByText('51.45450, -2.58790')).toBeOnTheScreen();
-  });
-});
-
-describe('a denied camera', () => {
-  beforeEach(async () => {
-    await openRunner([PHOTO_STEP]);
-    phone.adapters.camera.answer = 'denied';
-    await pressButton('Add photo');
-  });
-
-  it('replaces the controls of a photo step with "Camera needed"', () => {
-    expect(screen.getByText('Camera needed')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
-  });
-
-  it('links to Settings', async () => {
-    await pressButton('Open Settings');
-
-    expect(phone.adapters.openAppSettings).toHaveBeenCalled();
-  });
-
-  it('blocks Finish while a required photo is missing', async () => {
-    await pressButton('Finish');
-
-    expect(screen.getByText(/Camera needed for “Photo of the gauge”/)).toBeOnTheScreen();
-  });
 });

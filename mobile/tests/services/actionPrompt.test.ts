@@ -19,7 +19,7 @@ import { createPromptSchema, getDefaultPromptValues } from '@/services/actions/a
 import { findActionSubject } from '@/services/actions/actionSubjects';
 import { raiseAction, saveNoActionNote } from '@/services/actions/raiseAction';
 import { recordChanges } from '@/services/sync/recordChanges';
-import { captureTestPhoto } from '../support/capturedPhotos';
+import { capturePhoto } from '../support/phoneOperations';
 import { createTestPhone, signInOnPhone } from '../support/testPhone';
 
 const server = new InMemoryServer();
@@ -195,7 +195,7 @@ describe('raiseAction', () => {
   });
 
   it('uploads the photo of a hazard on a job that has not started', async () => {
-    const photo = await captureTestPhoto(phone.context);
+    const photo = await capturePhoto(phone);
 
     raiseDefaultAction({ jobId: job.id }, { description: 'Loose handrail', photos: [photo] });
 

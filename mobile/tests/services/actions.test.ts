@@ -14,7 +14,7 @@ import { findActionDetails } from '@/services/actions/actionDetails';
 import { createAssignmentSchema } from '@/services/actions/actionForms';
 import { filterActions, selectListedActions } from '@/services/actions/actionList';
 import { closeAction, reassignAction } from '@/services/actions/updateAction';
-import { captureTestPhoto } from '../support/capturedPhotos';
+import { capturePhoto } from '../support/phoneOperations';
 import { createTestPhone, signInOnPhone } from '../support/testPhone';
 
 const CLOSURE_FIELDS = { status: 'closed', evidenceNote: 'Refitted' };
@@ -153,7 +153,7 @@ describe('closeAction', () => {
   it('sends an offline closure and its photo on reconnect', async () => {
     const action = await pushAction();
     const phone = await signInAs(engineer);
-    const photo = await captureTestPhoto(phone.context);
+    const photo = await capturePhoto(phone);
     phone.network.setConnected(false);
     closeAction(phone.context, action.id, { evidenceNote: 'Refitted', photos: [photo] });
     await phone.syncAll();

@@ -20,8 +20,7 @@ import { addAsset } from '@/services/assets/addAsset';
 import { findAssetChecklist, isAssetUndecided } from '@/services/assets/assetChecklist';
 import { addAssetPhoto, clearAssetCheck, markAsset } from '@/services/assets/assetChecks';
 import { matchesAssetSearch } from '@/services/assets/jobAssets';
-import { captureTestPhoto } from '../support/capturedPhotos';
-import { completeJob } from '../support/phoneOperations';
+import { capturePhoto, completeJob } from '../support/phoneOperations';
 import { createTestPhone, signInOnPhone } from '../support/testPhone';
 
 const server = new InMemoryServer();
@@ -165,7 +164,7 @@ describe('markAsset', () => {
   });
 
   it('sends the result, its note and its photo', async () => {
-    const photo = await captureTestPhoto(phone.context);
+    const photo = await capturePhoto(phone);
     markAsset(phone.context, reference, 'missing');
     saveNoActionNote(phone.context, reference, 'Away for repair');
     addAssetPhoto(phone.context, reference, photo);
@@ -182,7 +181,7 @@ describe('markAsset', () => {
 describe('clearAssetCheck', () => {
   it('deletes the check and its photo, leaving nothing unsynced', async () => {
     markAsset(phone.context, reference, 'checked');
-    addAssetPhoto(phone.context, reference, await captureTestPhoto(phone.context));
+    addAssetPhoto(phone.context, reference, await capturePhoto(phone));
 
     clearAssetCheck(phone.context, reference);
     await phone.syncAll();

@@ -11,7 +11,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createAlreadyRaisedNote } from '@/services/actions/actionDecisions';
 import { selectOpenSubjectActions } from '@/services/actions/actionQueries';
 import { findActionSubject } from '@/services/actions/actionSubjects';
-import { getStepReference, saveAnswer, startTestJob } from '../support/startedJob';
+import { answerStep } from '../support/phoneOperations';
+import { getStepReference, startTestJob } from '../support/startedJob';
 import { createTestPhone } from '../support/testPhone';
 
 const server = new InMemoryServer();
@@ -22,7 +23,7 @@ let phone;
 beforeEach(async () => {
   organisation = await createTestOrganisation(server);
   ({ phone, job } = await startTestJob(organisation, createTestPhone(server), [{}, {}]));
-  saveAnswer(phone, job, { value: 'fail' });
+  answerStep(phone, job, { value: 'fail' });
 });
 
 describe('open actions from an earlier visit', () => {

@@ -13,14 +13,12 @@ import { findResumeStepId, saveResumeStepId } from '@/services/jobs/resumeStep';
 import { startJob } from '@/services/jobs/startJob';
 import { clearStepAnswer } from '@/services/jobs/stepAnswers';
 import { deleteJobPhoto } from '@/services/jobs/jobPhotos';
+import { answerStep, photographStep, signOffJob } from '../support/phoneOperations';
 import {
   getOutcome,
   getStepReference,
-  saveAnswer,
-  signAndSubmit,
   simulateFullStorage,
   startTestJob,
-  takeStepPhoto,
 } from '../support/startedJob';
 import { createTestPhone, TEST_COORDINATES } from '../support/testPhone';
 
@@ -39,7 +37,7 @@ function startJobWithSteps(steps) {
 }
 
 async function submitAndReopen(phone, job) {
-  await signAndSubmit(phone, job);
+  await signOffJob(phone, job);
   await phone.syncAll();
   await organisation.supervisor.pushAcceptedItems([createReturnItem(job)]);
   await phone.syncAll();
@@ -50,7 +48,7 @@ describe('saveStepAnswer', () => {
   it('stamps the answer with the time and the recent coordinates', async () => {
     const { phone, job } = await startJobWithSteps([{}]);
 
-    saveAnswer(phone, job, { value: 'pass' });
+    answerStep(phone, job, { value: 'pass' });
 
     expect(getOutcome(phone, job).answer).toMatchObject({
       answeredAt: TEST_NOW,
@@ -60,10 +58,10 @@ describe('saveStepAnswer', () => {
 
   it("keeps the value's time and coordinates when a note is added later", async () => {
     const { phone, job } = await startJobWithSteps([{}]);
-    saveAnswer(phone, job, { value: 'pass' });
+    answerStep(phone, job, { value: 'pass' });
     phone.clock.advanceTime(60 * 60_000);
 
-    saveAnswer(phone, job, { note: 'Written up in the van' });
+    answerStep(phone, job, { note: 'Written up in the van' });
 
     expect(getOutcome(phone, job).answer).toMatchObject({
       value: 'pass',
@@ -74,19 +72,19 @@ describe('saveStepAnswer', () => {
 
   it('writes nothing when only surrounding spaces change', async () => {
     const { phone, job } = await startJobWithSteps([{}]);
-    saveAnswer(phone, job, { note: 'Lid' });
+    answerStep(phone, job, { note: 'Lid' });
 
-    saveAnswer(phone, job, { note: 'Lid ' });
+    answerStep(phone, job, { note: 'Lid ' });
 
     expect(countUnsyncedWork(phone.database).totalCount).toBe(1);
   });
 
   it('keeps the earlier steps and writes nothing when storage is full', async () => {
     const { phone, job } = await startJobWithSteps([{}, {}]);
-    saveAnswer(phone, job, { value: 'pass' }, 0);
+    answerStep(phone, job, { value: 'pass' }, { stepIndex: 0 });
     simulateFullStorage(phone);
 
-    expect(() => saveAnswer(phone, job, { value: 'pass' }, 1)).toThrow();
+    expect(() => answerStep(phone, job, { value: 'pass' }, { stepIndex: 1 })).toThrow();
 
     const { outcomes } = findJobDetails(phone.database, job.id);
     expect(outcomes.map(({ result }) => result)).toEqual(['pass', 'unanswered']);
@@ -94,10 +92,10 @@ describe('saveStepAnswer', () => {
 
   it('refuses to change a submitted job', async () => {
     const { phone, job } = await startJobWithSteps([{}]);
-    saveAnswer(phone, job, { value: 'pass' });
-    await signAndSubmit(phone, job);
+    answerStep(phone, job, { value: 'pass' });
+    await signOffJob(phone, job);
 
-    expect(() => saveAnswer(phone, job, { value: 'fail' })).toThrow('This job is not in progress');
+    expect(() => answerStep(phone, job, { value: 'fail' })).toThrow('This job is not in progress');
   });
 });
 
@@ -108,7 +106,7 @@ describe('a "no action" note on a failing reading of 49', () => {
       createAnswerItem(job, job.steps[0], { value: '49', noActionNote: 'Boiler was restarting' }),
     ]);
     await phone.syncAll();
-    saveAnswer(phone, job, edits);
+    answerStep(phone, job, edits);
     return getOutcome(phone, job).answer;
   }
 
@@ -138,7 +136,7 @@ describe('a "no action" note on a failing reading of 49', () => {
 describe('clearStepAnswer', () => {
   it("deletes the user's own draft, also on the server", async () => {
     const { phone, job } = await startJobWithSteps([{}]);
-    saveAnswer(phone, job, { value: 'pass' });
+    answerStep(phone, job, { value: 'pass' });
     await phone.syncAll();
 
     clearStepAnswer(phone.context, getStepReference(job));
@@ -149,8 +147,8 @@ describe('clearStepAnswer', () => {
 
   it('keeps the photos', async () => {
     const { phone, job } = await startJobWithSteps([{}]);
-    saveAnswer(phone, job, { value: 'pass' });
-    await takeStepPhoto(phone, job);
+    answerStep(phone, job, { value: 'pass' });
+    await photographStep(phone, job);
 
     clearStepAnswer(phone.context, getStepReference(job));
 
@@ -173,7 +171,7 @@ describe('clearStepAnswer', () => {
 
   it('keeps the row of an answer that was once submitted', async () => {
     const { phone, job } = await startJobWithSteps([{}]);
-    saveAnswer(phone, job, { value: 'pass' });
+    answerStep(phone, job, { value: 'pass' });
     await submitAndReopen(phone, job);
 
     clearStepAnswer(phone.context, getStepReference(job));
@@ -187,8 +185,8 @@ describe('step photos', () => {
   it('answers a photo step with several stamped photos', async () => {
     const { phone, job } = await startJobWithSteps([PHOTO_STEP]);
 
-    await takeStepPhoto(phone, job);
-    await takeStepPhoto(phone, job);
+    await photographStep(phone, job);
+    await photographStep(phone, job);
 
     const stamp = { takenAt: TEST_NOW, ...TEST_COORDINATES };
     expect(getOutcome(phone, job)).toMatchObject({ result: 'recorded', photos: [stamp, stamp] });
@@ -196,7 +194,7 @@ describe('step photos', () => {
 
   it('makes the step unanswered when its only photo is deleted', async () => {
     const { phone, job } = await startJobWithSteps([PHOTO_STEP]);
-    await takeStepPhoto(phone, job);
+    await photographStep(phone, job);
 
     deleteJobPhoto(phone.context, getOutcome(phone, job).photos[0]);
     await phone.syncAll();
@@ -206,7 +204,7 @@ describe('step photos', () => {
 
   it('refuses to delete a photo of an earlier submission', async () => {
     const { phone, job } = await startJobWithSteps([PHOTO_STEP]);
-    await takeStepPhoto(phone, job);
+    await photographStep(phone, job);
     await submitAndReopen(phone, job);
 
     const [photo] = getOutcome(phone, job).photos;
@@ -218,7 +216,7 @@ describe('step photos', () => {
 describe('findResumeStepId', () => {
   it('returns the first unanswered step when this phone has opened none', async () => {
     const { phone, job } = await startJobWithSteps([{}, {}, {}]);
-    saveAnswer(phone, job, { value: 'pass' }, 0);
+    answerStep(phone, job, { value: 'pass' }, { stepIndex: 0 });
 
     const details = findJobDetails(phone.database, job.id);
 

@@ -2,10 +2,7 @@ import { createTaskTypeRow, scheduleTestJob, SIGNATURE_PATH_FIXTURE } from '@fie
 import { sql } from 'drizzle-orm';
 import { findJobDetails } from '@/database/queries/jobs';
 import { startJob } from '@/services/jobs/startJob';
-import { saveStepAnswer } from '@/services/jobs/stepAnswers';
-import { addStepPhoto } from '@/services/jobs/jobPhotos';
-import { serialiseJobContent, submitJob } from '@/services/jobs/submitJob';
-import { captureTestPhoto } from './capturedPhotos';
+import { serialiseJobContent } from '@/services/jobs/submitJob';
 import { signInOnPhone } from './testPhone';
 
 /** Schedules a team job with `steps`, signs the engineer in on `testPhone` and starts the job. */
@@ -24,16 +21,8 @@ export function getStepReference(job, stepIndex = 0) {
   return { jobId: job.id, stepId: job.steps[stepIndex].id };
 }
 
-export function saveAnswer(phone, job, edits, stepIndex = 0) {
-  saveStepAnswer(phone.context, getStepReference(job, stepIndex), edits);
-}
-
 export function getOutcome(phone, job, stepIndex = 0) {
   return findJobDetails(phone.database, job.id).outcomes[stepIndex];
-}
-
-export async function takeStepPhoto({ context }, job, stepIndex = 0) {
-  addStepPhoto(context, getStepReference(job, stepIndex), await captureTestPhoto(context));
 }
 
 /** Returns a sign-off whose signature covers the job as the phone stores it now. */
@@ -43,10 +32,6 @@ export function createSignOff(phone, job) {
     svgPath: SIGNATURE_PATH_FIXTURE,
     signedContent: serialiseJobContent(findJobDetails(phone.database, job.id)),
   };
-}
-
-export function signAndSubmit(phone, job) {
-  return submitJob(phone.context, job.id, createSignOff(phone, job));
 }
 
 /** Makes each save fail after it has written its row. Returns the function that ends the fault. */

@@ -1,15 +1,34 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActionCard } from '@/components/actions/ActionCard';
-import { ActionsEmptyState } from '@/components/actions/ActionsEmptyState';
 import { CardList } from '@/components/layout/CardList';
+import { ListEmptyState } from '@/components/layout/ListEmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import { filterActions, selectListedActions } from '@/services/actions/actionList';
 import type { ActionFilter } from '@/services/actions/actionList';
+
+const EMPTY_STATES: Record<ActionFilter, EmptyStateProps> = {
+  open: {
+    icon: 'construct-outline',
+    title: 'No open actions',
+    message: 'Actions appear here when a job finds something to put right. Pull down to check.',
+  },
+  overdue: {
+    icon: 'alarm-outline',
+    title: 'Nothing is overdue',
+    message: 'An open action appears here the day after its due date.',
+  },
+  closed: {
+    icon: 'checkmark-done-outline',
+    title: 'No closed actions',
+    message: 'Closed actions stay here for 100 days.',
+  },
+};
 
 export default function ActionsScreen(): ReactNode {
   const [filter, setFilter] = useState<ActionFilter>('open');
@@ -35,7 +54,7 @@ export default function ActionsScreen(): ReactNode {
           </>
         }
         ListEmptyComponent={
-          <ActionsEmptyState filter={filter} isSearching={searchText.trim() !== ''} />
+          <ListEmptyState pluralNoun="actions" searchText={searchText} {...EMPTY_STATES[filter]} />
         }
       />
     </Screen>

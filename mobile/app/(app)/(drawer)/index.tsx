@@ -56,9 +56,7 @@ export default function MyJobsScreen(): ReactNode {
             <ChipGroup label="Show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
           </>
         }
-        ListEmptyComponent={
-          <MyJobsEmptyState filter={filter} isSearching={searchText.trim() !== ''} />
-        }
+        ListEmptyComponent={<MyJobsEmptyState filter={filter} searchText={searchText} />}
       />
     </Screen>
   );

@@ -1,17 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
-import { ReadOnlyAssetCard } from '@/components/assets/AssetCard';
+import { FlatList, StyleSheet } from 'react-native';
 import { AssetListHeader } from '@/components/assets/AssetListHeader';
 import { AssetsEmptyState } from '@/components/assets/AssetsEmptyState';
 import { EditableAssetCard } from '@/components/assets/EditableAssetCard';
+import { ReadOnlyAssetCard } from '@/components/assets/ReadOnlyAssetCard';
 import { TemplatePrompts } from '@/components/assets/TemplatePrompts';
 import { JobUnavailableScreen } from '@/components/jobs/JobUnavailableScreen';
 import { useCardListProps } from '@/components/layout/CardList';
+import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
+import { closeScreen } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { CameraNeededBanner } from '@/components/photos/CameraNeededBanner';
 import { Button } from '@/components/ui/Button';
+import { spacing } from '@/constants/theme';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useRecentCoordinates } from '@/hooks/useRecentCoordinates';
 import { usePermission } from '@/hooks/usePermission';
@@ -48,12 +51,16 @@ export default function AssetCheckScreen(): ReactNode {
       title="Asset Check"
       footer={
         isEditable && (
-          <Button
-            variant="secondary"
-            icon="add-outline"
-            label="Add asset"
-            onPress={() => openAssetForm()}
-          />
+          <DoubleTapGuard style={styles.buttons}>
+            <Button
+              variant="secondary"
+              icon="add-outline"
+              label="Add asset"
+              onPress={() => openAssetForm()}
+              style={styles.button}
+            />
+            <Button label="Done" onPress={closeScreen} style={styles.button} />
+          </DoubleTapGuard>
         )
       }
     >
@@ -92,3 +99,8 @@ export default function AssetCheckScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

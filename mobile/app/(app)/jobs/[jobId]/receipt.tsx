@@ -3,6 +3,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { JobSignatures } from '@/components/jobs/JobSignatures';
 import { JobUnavailableScreen } from '@/components/jobs/JobUnavailableScreen';
+import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { closeScreen } from '@/components/layout/navigation';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { ReceiptBanners } from '@/components/signOff/ReceiptBanners';
@@ -19,7 +20,14 @@ export default function ReceiptScreen(): ReactNode {
   if (isJobOpen(details.job)) return <Redirect href={`/jobs/${jobId}`} />;
 
   return (
-    <ScrollScreen title="Job submitted" footer={<Button label="Done" onPress={closeScreen} />}>
+    <ScrollScreen
+      title="Job submitted"
+      footer={
+        <DoubleTapGuard>
+          <Button label="Done" onPress={closeScreen} />
+        </DoubleTapGuard>
+      }
+    >
       <ReceiptBanners details={details} />
       <ScoreCard details={details} />
       <JobSignatures details={details} />

@@ -8,3 +8,8 @@ export function truncateText(text: string): string {
   const prefix = characters.slice(0, MAX_CHARACTER_COUNT).join('');
   return `${prefix.replace(PARTIAL_LAST_WORD_PATTERN, '')}…`;
 }
+
+export function getFirstLine(text: string): string {
+  const [firstLine = ''] = text.split('\n');
+  return firstLine;
+}
