@@ -17,7 +17,7 @@ async function attemptPublication(
   draft: CertificateDraft,
 ): Promise<void> {
   const fileKey = getCertificateFileKey(orgId, draft.id);
-  await fileStore.writeChunks(fileKey, renderCertificate(draft, fileStore));
+  await fileStore.writeFile(fileKey, renderCertificate(draft, fileStore));
 
   // A COMMIT whose response is lost may still have succeeded, so its file must be kept.
   let mayBeCommitted = false;

@@ -46,7 +46,7 @@ export async function createReportFile(
   };
   // The row precedes the file, so that a failure between the two leaves no untracked file.
   await database.insert(reportFiles).values(file);
-  await fileStore.writeChunks(getReportFileKey(file), renderReport(report));
+  await fileStore.writeFile(getReportFileKey(file), renderReport(report));
   return { pdfPath: `/reports/${file.id}/pdf` };
 }
 

@@ -3,14 +3,11 @@ import { createReadStream } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
-import writeFileAtomic from 'write-file-atomic';
 
 /** A `key` is a relative path that the server builds from ids, never from user text. */
 export interface FileStore {
   /** Resolves once the whole file is stored. A partial file is never visible under `key`. */
-  writeFile(key: string, content: Buffer): Promise<void>;
-  /** Like `writeFile`, without holding the whole of `chunks` in memory. */
-  writeChunks(key: string, chunks: AsyncIterable<Buffer>): Promise<void>;
+  writeFile(key: string, content: Buffer | AsyncIterable<Buffer>): Promise<void>;
   readFile(key: string): Promise<Buffer>;
   streamFile(key: string): Readable;
   /** Does nothing when the file is absent. */
@@ -20,20 +17,12 @@ export interface FileStore {
 export function createDiskFileStore(rootDirectory: string): FileStore {
   const resolvePath = (key: string): string => path.join(rootDirectory, key);
 
-  async function createParentDirectory(key: string): Promise<void> {
-    await mkdir(path.dirname(resolvePath(key)), { recursive: true, mode: 0o700 });
-  }
-
   return {
     async writeFile(key, content) {
-      await createParentDirectory(key);
-      await writeFileAtomic(resolvePath(key), content, { mode: 0o600 });
-    },
-    async writeChunks(key, chunks) {
-      await createParentDirectory(key);
+      await mkdir(path.dirname(resolvePath(key)), { recursive: true, mode: 0o700 });
       const temporaryPath = `${resolvePath(key)}.${randomUUID()}.tmp`;
       try {
-        await writeFile(temporaryPath, chunks, { mode: 0o600, flush: true });
+        await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
         await rename(temporaryPath, resolvePath(key));
       } finally {
         await rm(temporaryPath, { force: true });
