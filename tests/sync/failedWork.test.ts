@@ -63,7 +63,7 @@ describe('work on a job that a teammate submitted first', () => {
     await startJob(phone.context, job.id);
   }
 
-  it("gives way to the teammate's answers in the job", () => {
+  it("is replaced by the teammate's answers in the job", () => {
     expect(selectRecords(phone.database, 'step_answers')).toMatchObject([{ value: 'pass' }]);
   });
 

@@ -148,7 +148,7 @@ describe('a phone whose clock is three days fast', () => {
     });
   });
 
-  it('knows how wrong its clock is', () => {
+  it('measures its clock offset', () => {
     expect(describeClockOffset(getAccount(phone.database).clockOffsetMs)).toBe('3 days fast');
   });
 });

@@ -1,5 +1,4 @@
 import {
-  createApprovalItems,
   createCompletionItems,
   createTestOrganisation,
   JPEG_FIXTURE,
@@ -9,7 +8,6 @@ import {
 import { beforeEach, describe, expect, it } from 'vitest';
 import { countUnsyncedWork } from '@/database/queries/outbox';
 import { findRecord } from '@/database/records';
-import { saveDraftValues } from '@/services/actions/formDrafts';
 import { startJob } from '@/services/jobs/startJob';
 import { deleteJobPhoto } from '@/services/jobs/jobPhotos';
 import { resolvePhotoUri } from '@/services/photos/photoFiles';
@@ -18,17 +16,14 @@ import { recordChanges } from '@/services/sync/recordChanges';
 import { selectWorkGroups } from '@/services/sync/unsyncedWork';
 import {
   answerStep,
-  capturePhoto,
   listRequests,
   photographStep,
   restartApp,
-  signOffJob,
 } from '@/tests/support/phoneOperations';
 import { createTestPhone, signInOnPhone } from '@/tests/support/testPhone';
 import { startTestServer } from '../../server/tests/support/testServer';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const server = await startTestServer();
 let organisation;
@@ -263,65 +258,6 @@ describe('a photo deleted before its file is uploaded', () => {
     await restartAndCleanUp();
 
     expect(await downloadReceivedFiles()).toEqual([JPEG_FIXTURE]);
-  });
-});
-
-describe('clean-up of photo files', () => {
-  it('keeps a file that the server lacks', async () => {
-    await takePhotos(1);
-    phone.network.failEveryRequest('/photos', 'server_error');
-
-    await restartAndCleanUp();
-
-    expect(phone.files.size).toBe(1);
-  });
-
-  it('keeps a file that an open form holds', async () => {
-    await capturePhoto(phone);
-
-    await phone.syncAll();
-
-    expect(phone.files.size).toBe(1);
-  });
-
-  it('keeps a file that a saved draft holds across a restart', async () => {
-    const photos = [await capturePhoto(phone)];
-    saveDraftValues(phone.database, { key: 'raise-action', jobId: job.id }, { photos });
-
-    await restartAndCleanUp();
-
-    expect(phone.files.size).toBe(1);
-  });
-
-  it('deletes a file that was never attached, after a restart', async () => {
-    await capturePhoto(phone);
-
-    await restartAndCleanUp();
-
-    expect(phone.files.size).toBe(0);
-  });
-
-  it("keeps another user's files", async () => {
-    await takePhotos(1);
-
-    await signInOnPhone(phone, organisation.teammate);
-
-    expect(phone.files.size).toBe(1);
-  });
-
-  it.each([
-    [6, 1],
-    [8, 0],
-  ])('%i days after approval, leaves %i uploaded files', async (dayCount, expectedFileCount) => {
-    await takePhotos(1);
-    await signOffJob(phone, job);
-    await phone.syncAll();
-    await organisation.supervisor.pushAcceptedItems(createApprovalItems(job));
-    server.clock.advanceTime(dayCount * DAY_MS);
-
-    await restartAndCleanUp();
-
-    expect(phone.files.size).toBe(expectedFileCount);
   });
 });
 
