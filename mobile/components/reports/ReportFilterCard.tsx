@@ -8,8 +8,9 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import {
   findFilterError,
   formatDateRange,
-  selectFilterOptions,
+  selectFilterChoices,
 } from '@/services/reports/reportFilters';
+import { createOption, createSiteOptions } from '../forms/choiceOptions';
 import { Card } from '../ui/Card';
 import { ChoiceField } from '../ui/ChoiceField';
 import type { ChoiceOption } from '../ui/ChoiceField';
@@ -30,9 +31,9 @@ function findLabel(options: ChoiceOption[], id: string | null): string | null {
 /** States the filters, and expands to their fields so that the figures stay on the first screen. */
 export function ReportFilterCard({ filters, onChange }: Props): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const siteOptions = useLiveQuery(selectFilterOptions, 'sites');
-  const teamOptions = useLiveQuery(selectFilterOptions, 'teams');
-  const taskTypeOptions = useLiveQuery(selectFilterOptions, 'task_types');
+  const siteOptions = createSiteOptions(useLiveQuery(selectFilterChoices<'sites'>, 'sites'));
+  const teamOptions = useLiveQuery(selectFilterChoices, 'teams').map(createOption);
+  const taskTypeOptions = useLiveQuery(selectFilterChoices, 'task_types').map(createOption);
   const error = findFilterError(filters);
 
   return (

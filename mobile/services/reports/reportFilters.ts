@@ -4,6 +4,7 @@ import { subDays } from 'date-fns';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { compareNames } from '@/database/queries/setup';
 import { selectRecords } from '@/database/records';
+import type { LocalRecord } from '@/database/records';
 import { formatDate } from '../dateFormats';
 
 const DEFAULT_DAY_COUNT = 30;
@@ -28,16 +29,14 @@ export function formatDateRange({ from, to }: ReportFilters): string {
   return `${formatDate(from)} to ${formatDate(to)}`;
 }
 
-/** Archived records come last rather than being omitted, because their jobs remain in reports. */
-export function selectFilterOptions(
+/** Includes archived records, last, because their jobs remain in reports. */
+export function selectFilterChoices<Table extends FilterTable>(
   database: SqliteDatabase,
-  table: FilterTable,
-): { value: string; label: string }[] {
+  table: Table,
+): LocalRecord<Table>[] {
   const records = selectRecords(database, table).sort(compareNames);
-  const activeRecords = records.filter((record) => record.archivedAt === null);
-  const archivedRecords = records.filter((record) => record.archivedAt !== null);
   return [
-    ...activeRecords.map(({ id, name }) => ({ value: id, label: name })),
-    ...archivedRecords.map(({ id, name }) => ({ value: id, label: `${name} (archived)` })),
+    ...records.filter((record) => record.archivedAt === null),
+    ...records.filter((record) => record.archivedAt !== null),
   ];
 }

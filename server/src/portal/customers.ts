@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { getNameKey } from '@fieldvouch/domain';
 import type { PortalLink } from '@fieldvouch/domain';
 import { and, eq } from 'drizzle-orm';
 import { appendAuditEvents, createServerEvent } from '../audit/auditEvents';
@@ -11,11 +12,6 @@ import type { Dependencies } from '../dependencies';
 function createPortalToken(): string {
   // Messaging apps can drop a trailing "-" or "_" from a link, so base64url is unsuitable.
   return randomBytes(24).toString('hex');
-}
-
-/** Ignores the differences in typing: letter case, spacing and the form of an apostrophe. */
-function getNameKey(customerName: string): string {
-  return customerName.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' ').toLowerCase();
 }
 
 export function getPortalUrl(publicUrl: string, portalToken: string): string {

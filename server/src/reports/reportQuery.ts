@@ -48,7 +48,8 @@ async function selectFilterName(
   if (!record) {
     throw new HttpError('not_found', `Filter record not found: table=${table}, id=${id}`);
   }
-  return record.name;
+  // Two customers may each have a site of the same name.
+  return 'customerName' in record ? `${record.name} (${record.customerName})` : record.name;
 }
 
 /** Throws 404 for an id outside the organisation, and 413 when too many jobs match. */

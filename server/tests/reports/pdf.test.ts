@@ -47,10 +47,14 @@ describe('report PDF', () => {
   it('applies and names the filters', async () => {
     const organisation = await setUpMarchJobs(server);
 
-    const [page] = await readReportPages(organisation, { ...MARCH, teamId: organisation.team.id });
+    const [page] = await readReportPages(organisation, {
+      ...MARCH,
+      siteId: organisation.site.id,
+      teamId: organisation.team.id,
+    });
 
     expect(page).toContain('1 Mar 2027 to 31 Mar 2027');
-    expect(page).toContain('All sites · Water team · All task types');
+    expect(page).toContain('Riverside Court (Avon Housing) · Water team · All task types');
     expect(page).not.toContain('Erin Vaughan');
   });
 
