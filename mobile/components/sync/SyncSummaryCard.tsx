@@ -71,7 +71,7 @@ export function SyncSummaryCard({ groups, now }: { groups: WorkGroup[]; now: Dat
         </IconText>
       )}
       <SyncProgressView />
-      {syncState.lastFailure !== null && (
+      {syncState.lastFailure !== null && !syncState.isSyncing && (
         <Banner tone="warning" message={getFailureMessage(syncState.lastFailure)} />
       )}
     </Card>

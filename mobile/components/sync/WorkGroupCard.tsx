@@ -1,10 +1,9 @@
-import { formatCount } from '@fieldvouch/domain';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { tones } from '@/constants/theme';
+import { useSyncState } from '@/hooks/useSession';
+import { getFailureMessage } from '@/services/sync/syncMessages';
 import type { WorkGroup } from '@/services/sync/unsyncedWork';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
 import { Pill } from '../ui/Pill';
@@ -12,16 +11,25 @@ import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
 import { FailedWorkButtons } from './FailedWorkButtons';
 import { formatWorkCount } from './formatWorkCount';
-import { UnsyncedItemRow } from './UnsyncedItemRow';
+import { UnsyncedItemList } from './UnsyncedItemList';
 
-const PREVIEW_ENTRY_COUNTS = { failed: 4, pending: 0 };
+const FAILED_PREVIEW_COUNT = 4;
+
+/** Omits the failure of the last sync, which the summary card shows once for all jobs. */
+function SendErrors({ messages }: { messages: string[] }): ReactNode {
+  const lastFailure = useSyncState((state) => state.lastFailure);
+  const summaryMessage = lastFailure && getFailureMessage(lastFailure);
+  return messages
+    .filter((message) => message !== summaryMessage)
+    .map((message) => (
+      <IconText key={message} icon="warning-outline" color={tones.warning.foreground}>
+        {message}
+      </IconText>
+    ));
+}
 
 export function WorkGroupCard({ group, now }: { group: WorkGroup; now: Date }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const { state, entries } = group;
-  const isFailed = state === 'failed';
-  const previewEntries = entries.slice(0, PREVIEW_ENTRY_COUNTS[state]);
-
+  const isFailed = group.state === 'failed';
   return (
     <Card title={group.title}>
       {group.taskTypeName !== null && <Text>{group.taskTypeName}</Text>}
@@ -33,30 +41,16 @@ export function WorkGroupCard({ group, now }: { group: WorkGroup; now: Date }): 
         )}
         <Text variant="secondary">{formatWorkCount([group])}</Text>
       </WrapRow>
-      {group.messages.map((message) =>
-        isFailed ? (
-          <Banner key={message} tone="fail" message={message} />
-        ) : (
-          <IconText key={message} icon="warning-outline" color={tones.warning.foreground}>
-            {message}
-          </IconText>
-        ),
+      {isFailed ? (
+        group.messages.map((message) => <Banner key={message} tone="fail" message={message} />)
+      ) : (
+        <SendErrors messages={group.messages} />
       )}
-      {(isExpanded ? entries : previewEntries).map(({ sequence, item }) => (
-        <UnsyncedItemRow key={sequence} item={item} now={now} />
-      ))}
-      {entries.length > previewEntries.length && (
-        <Button
-          variant="plain"
-          icon={isExpanded ? 'chevron-up-outline' : 'chevron-down-outline'}
-          label={
-            isExpanded
-              ? 'Show less'
-              : `Show ${formatCount(entries.length - previewEntries.length, isFailed ? 'more change' : 'change')}`
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
+      <UnsyncedItemList
+        entries={group.entries}
+        previewCount={isFailed ? FAILED_PREVIEW_COUNT : 0}
+        now={now}
+      />
       {isFailed && <FailedWorkButtons group={group} />}
     </Card>
   );

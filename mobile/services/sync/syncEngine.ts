@@ -16,7 +16,7 @@ export type SyncFailure = ApiErrorKind | 'storage_error';
 export interface SyncEngine {
   /** Pushes, then pulls. It starts the photo uploads, but does not wait for them. */
   syncRecords(): Promise<void>;
-  /** Uploads the due photo files, then deletes the files that the phone no longer needs. */
+  /** Uploads the due photo files, then runs the clean-up of unused files if it is due. */
   uploadPhotos(): Promise<void>;
   syncStarted: Signal;
   syncProgressed: Signal<SyncProgress>;

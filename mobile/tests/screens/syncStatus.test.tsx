@@ -66,6 +66,14 @@ describe('with pending work', () => {
     expect(screen.getByText(/The connection is too slow/)).toBeOnTheScreen();
   });
 
+  it('says only once that the server is unreachable', async () => {
+    phone.network.setConnected(false);
+
+    await renderSyncStatus();
+
+    expect(screen.getAllByText(/Can't reach the server/)).toHaveLength(1);
+  });
+
   it('shows the progress of a push', async () => {
     phone.network.interceptNextRequest('/sync/push', () => new Promise(() => undefined));
 
