@@ -1,6 +1,7 @@
 import {
   createActionItem,
   createApprovalItems,
+  createClosureItem,
   createCompletionItems,
   createDeleteItem,
   createPhotoItem,
@@ -238,6 +239,26 @@ describe('an approved job', () => {
     }
   });
 
+  it("is pruned from a supervisor's phone after 7 days", async () => {
+    phone = await signInOnPhone(createTestPhone(server), organisation.supervisor);
+    server.clock.advanceTime(8 * DAY_MS);
+
+    await phone.syncAll();
+
+    expect(findJob()).toBeNull();
+  });
+
+  it('is kept after 7 days by a supervisor who owns its open action', async () => {
+    const { supervisor } = organisation;
+    await supervisor.pushAcceptedItems([createActionItem(job, { ownerUserId: supervisor.userId })]);
+    phone = await signInOnPhone(createTestPhone(server), supervisor);
+    server.clock.advanceTime(8 * DAY_MS);
+
+    await phone.syncAll();
+
+    expect(findJob()).not.toBeNull();
+  });
+
   it('is kept by a phone whose clock is a year fast', async () => {
     const fastClock = { now: () => new Date('2028-03-10T09:00:00.000Z') };
 
@@ -245,4 +266,18 @@ describe('an approved job', () => {
 
     expect(findJob()).not.toBeNull();
   });
+});
+
+it('prunes an action 100 days after its closure', async () => {
+  const { engineer } = organisation;
+  const actionItem = createActionItem(job, { ownerUserId: engineer.userId });
+  await engineer.pushAcceptedItems([actionItem, createClosureItem(actionItem)]);
+
+  for (const expectedActionCount of [1, 0]) {
+    server.clock.advanceTime(51 * DAY_MS);
+
+    await phone.syncAll();
+
+    expect(selectRecords(phone.database, 'remedial_actions')).toHaveLength(expectedActionCount);
+  }
 });
