@@ -32,7 +32,6 @@ export * from './schemas/jobRows';
 export * from './schemas/setupRecords';
 export * from './schemas/setupRows';
 export { createScheduledJobEvent } from './push/auditEvents';
-export { isCurrentOrFormerAssignee } from './push/checks';
 export * from './push/evaluatePush';
 export { findPhotosBlockingApproval } from './push/jobTransitionItems';
 export * from './push/parseItems';

@@ -47,7 +47,7 @@ export function requireAssignmentReferences(context: PushContext, assignment: As
 }
 
 /** Returns true when `job` is or was assigned to the user, or to a current or former team. */
-export function isCurrentOrFormerAssignee(
+function isCurrentOrFormerAssignee(
   user: Pick<StoredUser, 'id' | 'teamIds' | 'formerTeamIds'>,
   job: Assignment & Pick<StoredJob, 'formerAssigneeIds'>,
 ): boolean {

@@ -23,7 +23,6 @@ import {
 // A row is what a client pushes. Parsing drops every field that is not listed.
 
 export const deleteRowSchema = z.object({ id: idSchema });
-export type DeleteRow = z.infer<typeof deleteRowSchema>;
 
 export const teamRowSchema = z.object({ id: idSchema, name: nameSchema });
 export type TeamRow = z.infer<typeof teamRowSchema>;
