@@ -1,28 +1,13 @@
 import { evaluateSteps, findEffectiveSignature } from '@fieldvouch/domain';
-import type {
-  Asset,
-  AssetCheck,
-  Photo,
-  Signature,
-  Site,
-  StoredJob,
-  StoredRecords,
-} from '@fieldvouch/domain';
-import { and, eq, isNull, or } from 'drizzle-orm';
-import { matchAnyId } from '../database/conditions';
+import type { Photo, Signature, Site, StoredJob, StoredRecords } from '@fieldvouch/domain';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { findRecord, selectRecords } from '../database/records';
-import { assets, organisations, stepTemplates, taskTypeVersions } from '../database/schema';
+import { organisations, stepTemplates, taskTypeVersions } from '../database/schema';
 import { selectRowsOfJob } from '../jobs/jobRows';
+import { selectInspectedAssets } from './inspectedAssets';
 import { evaluateOutcome } from './outcome';
 import type { InspectionResults, Outcome } from './outcome';
-
-const NUMERIC_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
-
-export interface InspectedAsset {
-  asset: Asset;
-  check: AssetCheck | null;
-}
 
 /** Everything that a certificate states about an approved job. */
 export interface Inspection extends InspectionResults {
@@ -31,7 +16,6 @@ export interface Inspection extends InspectionResults {
   site: Site;
   /** The version that the job pinned. */
   taskType: typeof taskTypeVersions.$inferSelect;
-  assets: InspectedAsset[];
   photos: Photo[];
   engineerSignature: Signature;
   approverSignature: Signature;
@@ -41,31 +25,6 @@ export interface Inspection extends InspectionResults {
 
 function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
-}
-
-/** Returns the active assets of the job's task type at its site, and any other that it checked. */
-async function selectInspectedAssets(
-  executor: Executor,
-  orgId: string,
-  job: StoredJob,
-  checks: AssetCheck[],
-): Promise<InspectedAsset[]> {
-  const checksByAssetId = new Map(checks.map((check) => [check.assetId, check]));
-  const condition = or(
-    matchAnyId(assets.id, checksByAssetId.keys()),
-    and(
-      eq(assets.siteId, job.siteId),
-      eq(assets.taskTypeId, job.taskTypeId),
-      isNull(assets.archivedAt),
-    ),
-  );
-  return (await selectRecords(executor, orgId, 'assets', condition))
-    .sort(
-      (left, right) =>
-        NUMERIC_COLLATOR.compare(left.name, right.name) ||
-        NUMERIC_COLLATOR.compare(left.tag, right.tag),
-    )
-    .map((asset) => ({ asset, check: checksByAssetId.get(asset.id) ?? null }));
 }
 
 export async function loadInspection(

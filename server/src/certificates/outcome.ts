@@ -1,6 +1,7 @@
 import { countReadingsNotTaken, formatCount } from '@fieldvouch/domain';
-import type { AssetCheck, RemedialAction, RiskLevel, StepOutcome } from '@fieldvouch/domain';
+import type { RemedialAction, RiskLevel, StepOutcome } from '@fieldvouch/domain';
 import type { Tone } from '../pdf/theme';
+import type { InspectedAsset } from './inspectedAssets';
 
 /** `recorded` is an inspection with no findings in which no step could pass or fail. */
 export type Verdict = 'failed' | 'needs_attention' | 'passed' | 'recorded';
@@ -14,8 +15,7 @@ export const VERDICT_APPEARANCES: Record<Verdict, { label: string; symbol: strin
 
 export interface InspectionResults {
   stepOutcomes: StepOutcome[];
-  /** `check` is null for an asset of the site that the job did not check. */
-  assets: { check: AssetCheck | null }[];
+  assets: InspectedAsset[];
   actions: RemedialAction[];
   riskLevelsById: Map<string, RiskLevel>;
 }
@@ -65,9 +65,8 @@ function countResults({
 /** Closing an action does not turn a failure into a pass: only a new inspection does. */
 function getVerdict(counts: ResultCounts): Verdict {
   if (counts.failCount + counts.defectiveAssetCount + counts.missingAssetCount > 0) return 'failed';
-  if (counts.openActionCount + counts.readingNotTakenCount + counts.highRiskCount > 0) {
-    return 'needs_attention';
-  }
+  if (counts.openActionCount + counts.highRiskCount > 0) return 'needs_attention';
+  if (counts.readingNotTakenCount + counts.uncheckedAssetCount > 0) return 'needs_attention';
   return counts.passCount > 0 ? 'passed' : 'recorded';
 }
 

@@ -1,7 +1,10 @@
 import { getStepAnswerId } from '@fieldvouch/domain';
 import {
+  createActionItem,
   createAnswerItem,
   createApprovalItems,
+  createAssetCheckItem,
+  createAssetRow,
   createPhotoItem,
   createSignatureItem,
   createSiteRow,
@@ -10,8 +13,12 @@ import {
   createTaskTypeRow,
   createUpsertItem,
   scheduleTestJob,
+  TEST_NOW,
 } from '@fieldvouch/fakes';
 import { readPdfPages } from './pdfText';
+
+export const HOT_WATER_STEP = { prompt: 'Hot water', answerKind: 'number', min: 50, unit: '°C' };
+export const FAILED_STEP = { answer: { value: 'fail' } };
 
 /** Returns a started job at a new site. A step's `answer` overrides the default of a pass. */
 export async function createAnsweredJob(organisation, { steps = [{}], site, taskType } = {}) {
@@ -73,4 +80,34 @@ export async function createTestCertificate(organisation, options) {
 export async function readCertificatePages({ supervisor }, { pdfPath }) {
   const { body } = await supervisor.sendRequest('GET', pdfPath);
   return readPdfPages(body);
+}
+
+export async function publishAndReadPages(organisation, job, signature) {
+  await submitAndApproveJob(organisation, job, signature);
+  return readCertificatePages(organisation, await publishTestJob(organisation, job));
+}
+
+export async function createCertificatePages(organisation, options) {
+  return publishAndReadPages(organisation, await createAnsweredJob(organisation, options));
+}
+
+export async function addAction(organisation, job, overrides) {
+  const item = createActionItem(job, { ownerUserId: organisation.teammate.userId, ...overrides });
+  await organisation.engineer.pushAcceptedItems([item]);
+  return item.row;
+}
+
+export async function addClosedAction(organisation, job) {
+  const action = await addAction(organisation, job);
+  const closure = { status: 'closed', closedAt: TEST_NOW, evidenceNote: 'New lid fitted' };
+  await organisation.teammate.pushAcceptedItems([createActionItem(job, { ...action, ...closure })]);
+}
+
+/** Without `result` the asset stays unchecked. */
+export async function addAsset(organisation, job, result) {
+  const asset = createAssetRow({ siteId: job.siteId, taskTypeId: job.taskTypeId });
+  await organisation.engineer.pushAcceptedItems([
+    createUpsertItem('assets', asset),
+    ...(result ? [createAssetCheckItem(job, asset, { result })] : []),
+  ]);
 }

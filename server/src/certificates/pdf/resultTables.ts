@@ -10,7 +10,8 @@ import { drawTable } from '../../pdf/table';
 import type { Cell, Row } from '../../pdf/tableRows';
 import { drawHeading } from '../../pdf/text';
 import { TEXT_STYLES, TONES } from '../../pdf/theme';
-import type { InspectedAsset, Inspection } from '../inspection';
+import type { InspectedAsset } from '../inspectedAssets';
+import type { Inspection } from '../inspection';
 import { describeActionSource, formatPhotoReference } from './references';
 
 /** Only findings get a filled cell, so that they stand out in a long table. */
