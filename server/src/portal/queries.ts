@@ -13,9 +13,9 @@ export interface PortalCustomer {
 }
 
 export interface PortalSite {
-  /** As on the newest certificate. The site may since have passed to another customer. */
+  /** As on the first of `certificates`. The site may since have passed to another customer. */
   name: string;
-  /** Newest first. */
+  /** Latest inspection first, so that an old pass published late cannot precede a new failure. */
   certificates: StoredCertificate[];
 }
 
@@ -62,7 +62,7 @@ export async function selectPortalSites(
     .from(certificates)
     .innerJoin(jobs, eq(jobs.id, certificates.jobId))
     .where(eq(certificates.customerId, customerId))
-    .orderBy(desc(certificates.year), desc(certificates.sequence));
+    .orderBy(desc(jobs.submittedAt), desc(certificates.year), desc(certificates.sequence));
 
   const sitesById = new Map<string, PortalSite>();
   for (const { siteId, certificate } of rows) {

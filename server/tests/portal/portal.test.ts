@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { createTestOrganisation } from '@fieldvouch/fakes';
+import { createTestOrganisation, TEST_NOW } from '@fieldvouch/fakes';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getCertificateFileKey } from '../../src/certificates/certificateFiles';
 import { findPortalUrl } from '../../src/portal/customers';
-import { createApprovedJob, createTestCertificate } from '../support/certificates';
+import { createApprovedJob, createTestCertificate, publishTestJob } from '../support/certificates';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 let organisation;
 
 beforeEach(async () => {
+  server.clock.setTime(TEST_NOW);
   organisation = await createTestOrganisation(server);
 });
 
@@ -46,6 +47,17 @@ describe('the list', () => {
       'TEST-2027-0003',
       'TEST-2027-0001',
     ]);
+  });
+
+  it('lists the later inspection first when the earlier one is published after it', async () => {
+    const site = { id: randomUUID() };
+    const earlierJob = await createApprovedJob(organisation, { site });
+    server.clock.setTime('2027-03-17T09:00:00.000Z');
+    const later = await createTestCertificate(organisation, { site });
+
+    const earlier = await publishTestJob(organisation, earlierJob);
+
+    expect(await readListing(later)).toEqual(['Riverside Court', later.number, earlier.number]);
   });
 
   it('shows a failed inspection as failed', async () => {
@@ -86,6 +98,13 @@ describe('the list', () => {
 
     expect(await readListing(first)).toEqual(['Riverside Court', 'TEST-2027-0001']);
     expect(await readListing(second)).toEqual(['Severn House', 'TEST-2027-0002']);
+  });
+
+  it("omits another customer's site of the same name", async () => {
+    await createTestCertificate(organisation, { site: { customerName: 'Avon Housing Trust' } });
+    const certificate = await createTestCertificate(organisation);
+
+    expect(await readListing(certificate)).toEqual(['Riverside Court', 'TEST-2027-0002']);
   });
 
   it("escapes users' text", async () => {
