@@ -88,6 +88,16 @@ describe('report metrics', () => {
     expect((await fetchReport(organisation)).metrics.overdueJobCount).toBe(2);
   });
 
+  it('counts a returned job as on time, with its score, and not as overdue', async () => {
+    const organisation = await createTestOrganisation(server);
+    const job = await createSignedJob(organisation, { values: ['pass', 'fail'] });
+    await organisation.supervisor.pushAcceptedItems([createReturnItem(job)]);
+
+    const { metrics } = await fetchReport(organisation);
+
+    expect(metrics).toMatchObject({ overdueJobCount: 0, onTimePercentage: 100, averageScore: 50 });
+  });
+
   it('counts a job reopened after its due time as overdue, and still as on time', async () => {
     const organisation = await createTestOrganisation(server);
     const job = await createSignedJob(organisation);
