@@ -1,11 +1,14 @@
+/** After a space, or a hyphen between letters. A minus sign thus stays with its number. */
+const WORD_BREAK_PATTERN = /(?<= )|(?<=\p{L}-)(?=\p{L})/u;
+
 /**
- * Splits `text` into lines at matches of `breakPattern`, which by default is after each space. Text
- * between two matches is split only when it does not fit on a line by itself.
+ * Splits `text` into lines at matches of `breakPattern`. Text between two matches is split only
+ * when it does not fit on a line by itself.
  */
 export function wrapText(
   text: string,
   isFitting: (line: string) => boolean,
-  breakPattern = /(?<= )/,
+  breakPattern = WORD_BREAK_PATTERN,
 ): string[] {
   return text.split('\n').flatMap((paragraph) => {
     const fragments = paragraph

@@ -74,6 +74,16 @@ describe('contents', () => {
     expect(pages[1]).toContain('1 Hot water 43.5 °C 50 °C or more High Fail Note: Slow');
   });
 
+  it('keeps a long risk label in one word', async () => {
+    const riskLevel = { ...organisation.riskLevels[4], label: 'Unacceptable' };
+    await organisation.admin.pushAcceptedItems([createUpsertItem('risk_levels', riskLevel)]);
+    const steps = [{ answer: { riskLevelId: riskLevel.id } }];
+
+    const pages = await createCertificatePages(organisation, { steps });
+
+    expect(pages[1]).toContain('Unacceptable');
+  });
+
   it('shows an action with its owner, due date and step', async () => {
     const job = await createAnsweredJob(organisation, { steps: [FAILED_STEP] });
     await addAction(organisation, job, { stepAnswerId: getStepAnswerId(job.id, job.steps[0].id) });

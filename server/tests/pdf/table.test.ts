@@ -48,6 +48,12 @@ it('keeps a row on the same page as its notes', async () => {
   expect(pages.map((page) => page.slice(0, 14))).toEqual(Array(3).fill('Left Right Row'));
 });
 
+it('breaks a hyphenated name after its hyphen', async () => {
+  const [page] = await renderTablePages([{ cells: ['Featherstonehaugh-Cholmondeley'] }]);
+
+  expect(page).toContain('Featherstonehaugh- Cholmondeley');
+});
+
 it.each([
   ['words', 'valve '.repeat(666)],
   ['one word', 'W'.repeat(4000)],

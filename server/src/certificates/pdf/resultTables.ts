@@ -19,24 +19,24 @@ const PASS_STYLE = { ...TEXT_STYLES.strong, color: TONES.pass.foreground };
 
 const ACTION_COLUMNS = [
   { label: 'No.', widthWeight: 6 },
-  { label: 'Action', widthWeight: 36 },
-  { label: 'Owner', widthWeight: 16 },
-  { label: 'Due', widthWeight: 16 },
-  { label: 'Risk', widthWeight: 13 },
+  { label: 'Action', widthWeight: 33 },
+  { label: 'Owner', widthWeight: 18 },
+  { label: 'Due', widthWeight: 14 },
+  { label: 'Risk', widthWeight: 16 },
   { label: 'Status', widthWeight: 13 },
 ];
 const STEP_COLUMNS = [
   { label: 'No.', widthWeight: 6 },
-  { label: 'Step', widthWeight: 36 },
+  { label: 'Step', widthWeight: 33 },
   { label: 'Reading', widthWeight: 14 },
   { label: 'Limits', widthWeight: 18 },
-  { label: 'Risk', widthWeight: 13 },
+  { label: 'Risk', widthWeight: 16 },
   { label: 'Result', widthWeight: 13 },
 ];
 const ASSET_COLUMNS = [
   { label: 'No.', widthWeight: 6 },
-  { label: 'Asset', widthWeight: 36 },
-  { label: 'Tag', widthWeight: 22 },
+  { label: 'Asset', widthWeight: 33 },
+  { label: 'Tag', widthWeight: 25 },
   { label: 'Time', widthWeight: 23 },
   { label: 'Result', widthWeight: 13 },
 ];
@@ -80,8 +80,9 @@ function getStepResultCell({ step, result }: StepOutcome): Cell {
   const text = STEP_RESULT_LABELS[result];
   if (result === 'pass') return { text, style: PASS_STYLE };
   if (result === 'fail') return { text, tone: 'fail' };
-  if (result === 'na' && step.answerKind === 'number')
+  if (result === 'na' && step.answerKind === 'number') {
     return { text: 'Not taken', tone: 'warning' };
+  }
   return { text };
 }
 
@@ -109,7 +110,7 @@ function getStepRow(inspection: Inspection, outcome: StepOutcome, index: number)
 
 function getAssetRow(inspection: Inspection, { asset, check }: InspectedAsset, index: number): Row {
   const assetCells = [String(index + 1), asset.name, asset.tag];
-  if (!check) return { cells: [...assetCells, '', 'Not checked'] };
+  if (!check) return { cells: [...assetCells, '', { text: 'Not checked', tone: 'warning' }] };
 
   const text = ASSET_RESULT_LABELS[check.result];
   return {
