@@ -37,10 +37,16 @@ const REACT_MODULES = {
   regex: '^(react$|react-native|@react-|expo|@expo|@tanstack|zustand)',
   message: 'This layer must run without React and native modules.',
 };
-const MODULES_ABSENT_ON_HERMES = {
-  regex: '^(node:|@date-fns/tz)',
-  message: 'Hermes has no Node modules and no time zone arithmetic.',
-};
+const MODULES_BANNED_ON_PHONE = [
+  {
+    regex: '^(node:|@date-fns/tz)',
+    message: 'Hermes has no Node modules and no time zone arithmetic.',
+  },
+  {
+    regex: '^date-fns$',
+    message: 'Import from date-fns/<function>, or Metro bundles every function.',
+  },
+];
 
 export default defineConfig([
   globalIgnores([
@@ -96,7 +102,7 @@ export default defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': ['error', 'Buffer', 'crypto'],
-      'no-restricted-imports': ['error', { patterns: [MODULES_ABSENT_ON_HERMES] }],
+      'no-restricted-imports': ['error', { patterns: MODULES_BANNED_ON_PHONE }],
       'no-restricted-syntax': [
         'error',
         {
@@ -120,13 +126,16 @@ export default defineConfig([
   {
     files: ['mobile/{app,components,hooks,config,constants,stores}/**/*.{ts,tsx}'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [MODULES_ABSENT_ON_HERMES, DEVICE_MODULES] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [...MODULES_BANNED_ON_PHONE, DEVICE_MODULES] },
+      ],
     },
   },
   {
     files: ['mobile/{services,database}/**/*.ts', 'domain/src/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [MODULES_ABSENT_ON_HERMES, REACT_MODULES] }],
+      'no-restricted-imports': ['error', { patterns: [...MODULES_BANNED_ON_PHONE, REACT_MODULES] }],
     },
   },
 ]);

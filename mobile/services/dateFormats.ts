@@ -1,11 +1,9 @@
 import { formatCount } from '@fieldvouch/domain';
-import {
-  differenceInCalendarDays,
-  differenceInYears,
-  format,
-  isSameYear,
-  parseISO,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 // Each `value` is an ISO 8601 instant or a `YYYY-MM-DD` date. Output is in the phone's time zone.
 

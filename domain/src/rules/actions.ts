@@ -1,4 +1,5 @@
-import { addDays, formatISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
 import type { RemedialAction } from '../schemas/jobRecords';
 import type { RiskLevel, User } from '../schemas/setupRecords';
 import type { StepResult } from './answers';

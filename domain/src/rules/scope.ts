@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { Job, RemedialAction } from '../schemas/jobRecords';
 import type { User } from '../schemas/setupRecords';
 import type { Assignment } from '../schemas/setupRows';

@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@fieldvouch/domain';
 import type { AuditEvent } from '@fieldvouch/domain';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';

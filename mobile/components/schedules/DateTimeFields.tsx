@@ -1,4 +1,5 @@
-import { parseISO, set } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 import type { ReactNode } from 'react';
 import { useAdapters } from '@/hooks/useRuntime';
 import { Field } from '../ui/Field';

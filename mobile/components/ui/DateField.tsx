@@ -1,5 +1,5 @@
 import { getLocalDate } from '@fieldvouch/domain';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useAdapters } from '@/hooks/useRuntime';
 import { Field } from './Field';

@@ -1,6 +1,6 @@
 import { evaluateSteps, isJobOverdue, OPEN_JOB_STATUSES } from '@fieldvouch/domain';
 import type { Job } from '@fieldvouch/domain';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { and, inArray, not } from 'drizzle-orm';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { getAccount } from '@/database/queries/account';

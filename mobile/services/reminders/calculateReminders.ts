@@ -1,5 +1,5 @@
 import { formatCount } from '@fieldvouch/domain';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import type { NotificationPath, Reminder } from '@/adapters/types/notifications';
 import type { OpenAction, OpenJob, OpenWork } from '@/database/queries/openWork';
 import { formatRelativeDateTime } from '../dateFormats';

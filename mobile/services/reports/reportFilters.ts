@@ -1,6 +1,6 @@
 import { getLocalDate, reportFiltersSchema } from '@fieldvouch/domain';
 import type { ReportFilters } from '@fieldvouch/domain';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { SqliteDatabase } from '@/adapters/types/serviceAdapters';
 import { compareNames } from '@/database/queries/setup';
 import { selectRecords } from '@/database/records';

@@ -1,5 +1,7 @@
 import type { Schedule } from '@fieldvouch/domain';
-import { format, getDate, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { getDate } from 'date-fns/getDate';
+import { parseISO } from 'date-fns/parseISO';
 import { formatDate, formatTime } from '../dateFormats';
 
 const SHORTEST_MONTH_DAY_COUNT = 28;

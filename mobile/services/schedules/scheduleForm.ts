@@ -6,7 +6,12 @@ import {
   scheduleRuleSchema,
 } from '@fieldvouch/domain';
 import type { Schedule, ScheduleRow } from '@fieldvouch/domain';
-import { addDays, addMonths, max, parseISO, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 import { typedNumberSchema } from '../setup/typedNumbers';
 import { assigneeValueSchema, getAssigneeValue } from './assignees';

@@ -1,4 +1,5 @@
-import { clamp, formatDistanceStrict } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
