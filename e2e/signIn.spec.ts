@@ -15,3 +15,10 @@ test('a signed-in user opens the app straight into My Jobs with no network', asy
   await expect(page.getByRole('heading', { name: 'Overdue (1)' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Offline, all synced' })).toBeVisible();
 });
+
+test('the dev server lets the preview read a 401', async ({ server, previewUrl }) => {
+  const response = await fetch(`${server.url}/sync/pull`, { headers: { origin: previewUrl } });
+
+  expect(response.status).toBe(401);
+  expect(response.headers.get('access-control-allow-origin')).toBe(previewUrl);
+});

@@ -19,6 +19,11 @@ import { registerReportRoutes } from './reports/routes';
 import { registerSetupRoutes } from './setup/routes';
 import { registerSyncRoutes } from './sync/routes';
 
+export interface AppOptions extends LogOptions {
+  /** Runs before the routes are added, so that its hooks precede authentication. */
+  registerPlugins?(app: App): PromiseLike<unknown>;
+}
+
 function registerPublicRoutes(app: App, dependencies: Dependencies): void {
   app.get('/health', { logLevel: 'warn' }, (_request, reply) => reply.status(204).send());
   registerSignInRoute(app, dependencies);
@@ -37,7 +42,10 @@ async function registerAuthenticatedRoutes(app: App, dependencies: Dependencies)
   registerSyncRoutes(app, dependencies);
 }
 
-export async function buildApp(dependencies: Dependencies, logOptions: LogOptions): Promise<App> {
+export async function buildApp(
+  dependencies: Dependencies,
+  { registerPlugins, ...logOptions }: AppOptions,
+): Promise<App> {
   const app = fastify({
     logger: createLoggerOptions(logOptions),
     // The default, 'error', would let one malformed push item reject its whole request.
@@ -62,6 +70,7 @@ export async function buildApp(dependencies: Dependencies, logOptions: LogOption
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  await registerPlugins?.(app);
 
   registerPublicRoutes(app, dependencies);
   await app.register(async (scope: App) => registerPortal(scope, dependencies), {

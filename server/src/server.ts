@@ -1,10 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import { buildApp } from './app';
+import type { AppOptions } from './app';
 import type { Config } from './config';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import type { App, Dependencies } from './dependencies';
-import type { LogOptions } from './http/logging';
 import { PollingPushGateway } from './notifications/PollingPushGateway';
 import { createDiskFileStore } from './storage/fileStore';
 import { startWorker } from './worker/worker';
@@ -16,7 +16,7 @@ export interface Server {
 }
 
 /** Creates the app with its production dependencies, migrates, and starts the worker. */
-export async function createServer(config: Config, logOptions: LogOptions): Promise<Server> {
+export async function createServer(config: Config, appOptions: AppOptions): Promise<Server> {
   const clock = { now: (): Date => new Date() };
   const database = connectDatabase(config.databaseUrl, (error) =>
     app.log.error({ err: error }, 'Database connection failed'),
@@ -28,7 +28,7 @@ export async function createServer(config: Config, logOptions: LogOptions): Prom
     pushGateway: new PollingPushGateway(database, clock),
     publicUrl: config.publicUrl,
   };
-  const app: App = await buildApp(dependencies, logOptions);
+  const app: App = await buildApp(dependencies, appOptions);
 
   await mkdir(config.fileStorageDirectory, { recursive: true });
   await migrateDatabase(database);

@@ -13,10 +13,10 @@ const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 await runCommand(async () => {
   const config = readDevelopmentConfig();
   await createDatabaseIfAbsent(config.databaseUrl);
-  const { app, dependencies } = await createServer(config, { level: 'warn' });
-  await app.register(fastifyCors, {
-    origin: PREVIEW_ORIGIN_PATTERN,
-    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+  const { app, dependencies } = await createServer(config, {
+    level: 'warn',
+    registerPlugins: (rootScope) =>
+      rootScope.register(fastifyCors, { origin: PREVIEW_ORIGIN_PATTERN }),
   });
   const orgId = await seedDemoOrganisation(dependencies);
   const portalUrl = await findPortalUrl(dependencies, orgId, DEMO_PORTAL_CUSTOMER);
