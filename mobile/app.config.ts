@@ -49,6 +49,7 @@ const config: ExpoConfig = {
           'Fieldvouch uses the camera to photograph what you find on an inspection.',
         microphonePermission: false,
         recordAudioAndroid: false,
+        // Omits Google's ML Kit. It takes effect only with `buildFromSource` in package.json.
         barcodeScannerEnabled: false,
       },
     ],
