@@ -83,7 +83,7 @@ describe('sharing from a phone', () => {
 
     const message = await shareCertificatePdf(phone.context, certificate).catch(getUserMessage);
 
-    expect(message).toContain("The certificate didn't download");
+    expect(message).toContain("The PDF didn't download");
   });
 
   it("shares the portal link with the customer's name", async () => {

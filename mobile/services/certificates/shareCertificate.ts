@@ -1,23 +1,13 @@
 import { portalLinkSchema } from '@fieldvouch/domain';
 import type { Certificate, PortalLink } from '@fieldvouch/domain';
 import type { ServiceContext } from '../context';
-import { UserFacingError } from '../errorMessages';
+import { sharePdf } from '../sharePdf';
 
-export async function shareCertificatePdf(
-  { adapters, apiClient }: ServiceContext,
+export function shareCertificatePdf(
+  context: ServiceContext,
   certificate: Certificate,
 ): Promise<void> {
-  try {
-    await adapters.sharing.shareDownloadedFile(
-      { name: `${certificate.number}.pdf`, mimeType: 'application/pdf' },
-      apiClient.getDownloadSource(certificate.pdfPath),
-    );
-  } catch (cause) {
-    throw new UserFacingError(
-      "The certificate didn't download. Check your connection and free storage, then try again.",
-      { cause },
-    );
-  }
+  return sharePdf(context, certificate.number, certificate.pdfPath);
 }
 
 export async function sharePortalLink(

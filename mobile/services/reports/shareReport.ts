@@ -2,6 +2,7 @@ import { getReportBaseName, reportPdfResponseSchema } from '@fieldvouch/domain';
 import type { Report, ReportFilters } from '@fieldvouch/domain';
 import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
 import type { ServiceContext } from '../context';
+import { sharePdf } from '../sharePdf';
 import { formatReportCsv } from './reportCsv';
 
 export function shareReportCsv({ adapters }: ServiceContext, report: Report): Promise<void> {
@@ -12,15 +13,12 @@ export function shareReportCsv({ adapters }: ServiceContext, report: Report): Pr
 }
 
 export async function shareReportPdf(
-  { adapters, apiClient }: ServiceContext,
+  context: ServiceContext,
   filters: ReportFilters,
 ): Promise<void> {
-  const { pdfPath } = await apiClient.sendRequest(
+  const { pdfPath } = await context.apiClient.sendRequest(
     { method: 'POST', url: '/reports/pdf', data: filters, timeout: TRANSFER_TIMEOUT_MS },
     reportPdfResponseSchema,
   );
-  await adapters.sharing.shareDownloadedFile(
-    { name: `${getReportBaseName(filters)}.pdf`, mimeType: 'application/pdf' },
-    apiClient.getDownloadSource(pdfPath),
-  );
+  await sharePdf(context, getReportBaseName(filters), pdfPath);
 }
