@@ -1,8 +1,10 @@
 import {
   createApprovalItems,
   createSignatureItem,
+  createSiteRow,
   createSubmitItem,
   createTestOrganisation,
+  createUpsertItem,
 } from '@fieldvouch/fakes';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getRecord } from '@/database/records';
@@ -101,5 +103,29 @@ describe('sharing from a phone', () => {
 
     expect(url).not.toBe(certificate.portalUrl);
     expect(phone.shares[0].content).toContain(url);
+  });
+});
+
+describe('the portal link of a site that has passed to another customer', () => {
+  let certificate;
+
+  beforeEach(async () => {
+    const site = createSiteRow();
+    certificate = await createTestCertificate(organisation, { site });
+    await organisation.admin.pushAcceptedItems([
+      createUpsertItem('sites', { ...site, customerName: 'Severn Homes' }),
+    ]);
+  });
+
+  it('is not shared without confirmation', async () => {
+    await sharePortalLink(phone.context, certificate, async () => false);
+
+    expect(phone.shares).toEqual([]);
+  });
+
+  it("is shared under the former customer's name after confirmation", async () => {
+    await sharePortalLink(phone.context, certificate, async () => true);
+
+    expect(phone.shares[0].content).toContain('Certificates for Avon Housing');
   });
 });

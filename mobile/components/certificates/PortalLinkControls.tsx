@@ -15,7 +15,15 @@ export function PortalLinkControls({ certificate }: { certificate: Certificate }
   const isOnline = useIsOnline();
   const [newLink, setNewLink] = useState<PortalLink | null>(null);
 
-  const shareLink = useCommand(() => sharePortalLink(context, certificate));
+  function confirmFormerCustomer({ customerName, siteCustomerName }: PortalLink): Promise<boolean> {
+    return adapters.requestConfirmation({
+      title: "This site's customer has changed",
+      message: `This link shows all certificates for ${customerName}. For the link of ${siteCustomerName}, open a job published since the change.`,
+      confirmLabel: 'Share anyway',
+    });
+  }
+
+  const shareLink = useCommand(() => sharePortalLink(context, certificate, confirmFormerCustomer));
   const replaceLink = useCommand(async () => {
     const isConfirmed = await adapters.requestConfirmation({
       title: 'Replace the portal link?',

@@ -48,13 +48,13 @@ export function registerCertificateRoutes(app: App, dependencies: Dependencies):
 
   app.get('/certificates/:id/portal-link', options, async (request) => {
     const session = requireRole(request, 'supervisor');
-    const { customerId } = await requireReadableCertificate(database, session, request.params.id);
-    return getPortalLink(dependencies, customerId);
+    const certificate = await requireReadableCertificate(database, session, request.params.id);
+    return getPortalLink(dependencies, certificate.id);
   });
 
   app.post('/certificates/:id/portal-link', options, async (request) => {
     const session = requireRole(request, 'supervisor');
-    const { customerId } = await requireReadableCertificate(database, session, request.params.id);
-    return replacePortalLink(dependencies, session, customerId);
+    const certificate = await requireReadableCertificate(database, session, request.params.id);
+    return replacePortalLink(dependencies, session, certificate);
   });
 }

@@ -6,7 +6,7 @@ import { appendAuditEvents, createServerEvent } from '../audit/auditEvents';
 import type { Session } from '../auth/sessions';
 import { runChangeTransaction } from '../database/changeTransaction';
 import type { Change } from '../database/changeTransaction';
-import { customers } from '../database/schema';
+import { certificates, customers, jobs, sites } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 
 function createPortalToken(): string {
@@ -40,11 +40,22 @@ export async function upsertCustomer(
 
 export async function getPortalLink(
   { database, publicUrl }: Dependencies,
-  customerId: string,
+  certificateId: string,
 ): Promise<PortalLink> {
-  const [customer] = await database.select().from(customers).where(eq(customers.id, customerId));
-  if (!customer) throw new Error(`Customer not found: customerId=${customerId}`);
-  return { customerName: customer.name, url: getPortalUrl(publicUrl, customer.portalToken) };
+  const [row] = await database
+    .select({
+      customerName: customers.name,
+      siteCustomerName: sites.customerName,
+      portalToken: customers.portalToken,
+    })
+    .from(certificates)
+    .innerJoin(customers, eq(customers.id, certificates.customerId))
+    .innerJoin(jobs, eq(jobs.id, certificates.jobId))
+    .innerJoin(sites, eq(sites.id, jobs.siteId))
+    .where(eq(certificates.id, certificateId));
+  if (!row) throw new Error(`Certificate not found: certificateId=${certificateId}`);
+  const { portalToken, ...names } = row;
+  return { ...names, url: getPortalUrl(publicUrl, portalToken) };
 }
 
 /** Returns null until a certificate has been published for `customerName`. */
@@ -64,7 +75,7 @@ export async function findPortalUrl(
 export async function replacePortalLink(
   dependencies: Dependencies,
   { orgId, user }: Session,
-  customerId: string,
+  { id: certificateId, customerId }: typeof certificates.$inferSelect,
 ): Promise<PortalLink> {
   const { database, clock } = dependencies;
   await runChangeTransaction(database, orgId, async (change) => {
@@ -83,5 +94,5 @@ export async function replacePortalLink(
       }),
     ]);
   });
-  return getPortalLink(dependencies, customerId);
+  return getPortalLink(dependencies, certificateId);
 }
