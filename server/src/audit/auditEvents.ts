@@ -15,10 +15,14 @@ export function createServerEvent(action: AuditAction, fields: ServerEventFields
   return { id: randomUUID(), action, recordedAt: null, lat: null, lng: null, ...fields };
 }
 
-/** Appends all the events of `change`. An event whose id already exists is skipped. */
-export function appendAuditEvents(change: Change, events: AuditEvent[]): Promise<void> {
-  const rows = events.map((event, index) => ({ ...event, eventIndex: index }));
-  return writeRowsInBulk(change, auditEvents, rows, 'ignore');
+/** Appends all the events of `change`. */
+export function appendAuditEvents(
+  change: Change,
+  events: AuditEvent[],
+  onConflict: 'ignore' | 'fail' = 'ignore',
+): Promise<void> {
+  const rows = events.map((event, index) => ({ eventIndex: index, ...event }));
+  return writeRowsInBulk(change, auditEvents, rows, onConflict);
 }
 
 export async function selectExistingEventIds(

@@ -16,6 +16,12 @@ import {
 } from '../database/schema';
 import { collectReferencedIds, collectTargetIds } from './referencedIds';
 
+export interface PushState extends KnownIds {
+  store: RecordStore;
+  /** The tables that had a record to load. Whatever the push writes to any other table is new. */
+  loadedTables: Set<StoredTable>;
+}
+
 type RecordQuery<Table extends StoredTable = StoredTable> = [
   table: Table,
   condition: SQL | undefined,
@@ -85,7 +91,7 @@ function listStepQueries(store: RecordStore, items: PushItem[]): RecordQuery[] {
 }
 
 /** Returns every record of the organisation that evaluating `items` can read. */
-export async function loadRecordStore(
+async function loadRecordStore(
   change: Change,
   actorId: string,
   items: PushItem[],
@@ -116,11 +122,17 @@ async function selectForeignRecordIds(
   return new Set(records.flat().map((record) => record.id));
 }
 
-export async function loadKnownIds(change: Change, items: PushItem[]): Promise<KnownIds> {
+export async function loadPushState(
+  change: Change,
+  actorId: string,
+  items: PushItem[],
+): Promise<PushState> {
   const itemIds = items.map((item) => item.id);
-  const [appliedItemIds, foreignRecordIds] = await Promise.all([
+  const [appliedItemIds, foreignRecordIds, store] = await Promise.all([
     selectExistingEventIds(change, itemIds),
     selectForeignRecordIds(change, items),
+    loadRecordStore(change, actorId, items),
   ]);
-  return { appliedItemIds, foreignRecordIds };
+  const loadedTables = new Set(RECORD_TABLE_NAMES.filter((table) => store[table].size > 0));
+  return { appliedItemIds, foreignRecordIds, store, loadedTables };
 }

@@ -8,7 +8,7 @@ import { startSendAttempts } from '../notifications/attemptSends';
 import { recordSends } from '../notifications/recordSends';
 import { getPhotoFileKey } from '../photos/photoFiles';
 import { createCalendar } from '../schedules/recurrence';
-import { loadKnownIds, loadRecordStore } from './loadPushState';
+import { loadPushState } from './loadPushState';
 import { listDeletions, savePushOutcome } from './savePushOutcome';
 
 /** Applies one push request in one transaction: load in bulk, evaluate in order, write in bulk. */
@@ -22,10 +22,8 @@ export async function processPush(
   const items = parsedItems.flatMap((parsedItem) => parsedItem.item ?? []);
 
   const { outcome, sends } = await runChangeTransaction(database, orgId, async (change) => {
-    const [knownIds, store] = await Promise.all([
-      loadKnownIds(change, items),
-      loadRecordStore(change, user.id, items),
-    ]);
+    const state = await loadPushState(change, user.id, items);
+    const { store } = state;
     const actor = store.users.get(user.id);
     if (!actor?.active)
       throw new HttpError('unauthenticated', `User is inactive: userId=${user.id}`);
@@ -36,8 +34,8 @@ export async function processPush(
       now: clock.now().toISOString(),
       calendar: createCalendar(change.timeZone),
     };
-    const evaluatedOutcome = evaluatePush(context, parsedItems, knownIds);
-    await savePushOutcome(change, store, parsedItems, evaluatedOutcome);
+    const evaluatedOutcome = evaluatePush(context, parsedItems, state);
+    await savePushOutcome(change, state, parsedItems, evaluatedOutcome);
     const announcements = listAnnouncements(evaluatedOutcome.appliedItems, actor.id);
     return {
       outcome: evaluatedOutcome,

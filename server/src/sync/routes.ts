@@ -13,7 +13,8 @@ const pullQuerySchema = z.object({
 export function registerSyncRoutes(app: App, dependencies: Dependencies): void {
   app.post(
     '/sync/push',
-    { bodyLimit: MAX_PUSH_BYTES, schema: { body: pushRequestSchema } },
+    // The response is a list of random ids, a tenth of the request's size, which compresses poorly.
+    { bodyLimit: MAX_PUSH_BYTES, compress: false, schema: { body: pushRequestSchema } },
     async (request, reply) => {
       const session = requireRole(request, 'engineer');
       const response = await processPush(dependencies, session, request.body.items);

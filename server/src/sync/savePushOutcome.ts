@@ -3,16 +3,17 @@ import type {
   AppliedItem,
   ParsedItem,
   PushOutcome,
-  RecordStore,
   RecordWrite,
   StoredTable,
 } from '@fieldvouch/domain';
 import { appendAuditEvents } from '../audit/auditEvents';
 import { revokeUserSessions } from '../auth/sessions';
+import { writeRowsInBulk } from '../database/bulkWrite';
 import type { Change } from '../database/changeTransaction';
 import { matchAnyId } from '../database/conditions';
-import { RECORD_TABLE_NAMES, RECORD_TABLES, saveRecords, touchRecords } from '../database/records';
+import { RECORD_TABLE_NAMES, RECORD_TABLES, touchRecords } from '../database/records';
 import { taskTypeVersions } from '../database/schema';
+import type { PushState } from './loadPushState';
 
 export function listDeletions(outcome: PushOutcome): RecordWrite[] {
   return outcome.appliedItems.flatMap(({ writes }) =>
@@ -43,7 +44,7 @@ async function deleteRecords({ transaction }: Change, deletions: RecordWrite[]):
 /** Writes the final state of every changed record in `store`, with one statement per table. */
 export async function savePushOutcome(
   change: Change,
-  store: RecordStore,
+  { store, loadedTables }: PushState,
   parsedItems: ParsedItem[],
   outcome: PushOutcome,
 ): Promise<void> {
@@ -54,15 +55,23 @@ export async function savePushOutcome(
     const records = ids.flatMap((id) => store[table].get(id) ?? []);
     // The targets of malformed items are not loaded.
     const unloadedIds = ids.filter((id) => !store[table].has(id));
-    await saveRecords(change, table, records);
+    await writeRowsInBulk(
+      change,
+      RECORD_TABLES[table],
+      records,
+      loadedTables.has(table) ? 'update' : 'fail',
+    );
     await touchRecords(change, table, unloadedIds);
   }
+
+  // An applied item's id is known to be new. The other events have derived ids, which can repeat.
+  const hasDerivedEventIds = outcome.auditEvents.length > outcome.appliedItems.length;
 
   await deleteRecords(change, listDeletions(outcome));
   // Pipelined statements run in the order of their calls, which the foreign keys require.
   await Promise.all([
     ...RECORD_TABLE_NAMES.map(saveChangedRecords),
-    appendAuditEvents(change, outcome.auditEvents),
+    appendAuditEvents(change, outcome.auditEvents, hasDerivedEventIds ? 'ignore' : 'fail'),
   ]);
   for (const appliedItem of outcome.appliedItems) await saveDependentRows(change, appliedItem);
 }
