@@ -1,4 +1,4 @@
-import { PRODUCTION_ENTRY_PATH, startServerProcess } from '@fieldvouch/dev-server/serverProcess';
+import { startServerProcess } from '@fieldvouch/dev-server/serverProcess';
 import {
   createAnswerItem,
   createApprovalItems,
@@ -18,7 +18,7 @@ const firstServer = await startTestServer();
 firstServer.clock.setTime(new Date().toISOString());
 
 function startProductionServer() {
-  return startServerProcess(PRODUCTION_ENTRY_PATH, {
+  return startServerProcess('server/src/main.ts', {
     DATABASE_URL: firstServer.databaseUrl,
     FILE_STORAGE_DIRECTORY: firstServer.storageDirectory,
   });

@@ -8,7 +8,6 @@ import { fileURLToPath } from 'node:url';
 import type { TestRequest, TestResponse } from '@fieldvouch/fakes';
 
 export const REPOSITORY_ROOT = fileURLToPath(new URL('../../..', import.meta.url));
-export const PRODUCTION_ENTRY_PATH = 'server/src/main.ts';
 const STARTUP_TIMEOUT_MS = 150_000;
 
 export interface ServerProcess {
@@ -60,15 +59,15 @@ async function sendHttpRequest(
   };
 }
 
-/** Runs the server entry at `entryPath` on a free loopback port, with `variables` added. */
-export async function startServerProcess(
-  entryPath: string,
+/** Runs a server's command on a free loopback port, with `variables` added. */
+export async function startServerCommand(
+  [command, ...commandArguments]: [string, ...string[]],
   variables: Record<string, string>,
-  rootDirectory = REPOSITORY_ROOT,
+  rootDirectory: string,
 ): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const childProcess = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const childProcess = spawn(command, commandArguments, {
     cwd: rootDirectory,
     env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: url, ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -89,4 +88,15 @@ export async function startServerProcess(
       return exitCode;
     },
   };
+}
+
+export function startServerProcess(
+  entryPath: string,
+  variables: Record<string, string>,
+): Promise<ServerProcess> {
+  return startServerCommand(
+    [process.execPath, '--import', 'tsx', entryPath],
+    variables,
+    REPOSITORY_ROOT,
+  );
 }
