@@ -12,6 +12,8 @@ const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const SESSION_SETTINGS = [
   'TimeZone=UTC',
   'DateStyle=ISO',
+  // Compiling takes longer than any of these queries runs.
+  'jit=off',
   // Releases an organisation's lock when its holder loses power or its network.
   'idle_in_transaction_session_timeout=1min',
 ];

@@ -1,5 +1,5 @@
 import type { ActivityEntry } from '@fieldvouch/domain';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { auditEvents, jobs, sites, taskTypes } from '../database/schema';
 
@@ -14,8 +14,14 @@ const {
   ...eventColumns
 } = getTableColumns(auditEvents);
 
-/** False for the events of `createScheduledJobEvent`, of which one schedule causes up to 61. */
-const isDirectChange = sql`${auditEvents.detail} -> 'row' -> 'scheduleId' is null`;
+/**
+ * False for the events of `createScheduledJobEvent`, of which one schedule causes up to 61. The
+ * `entity` term shows the planner that most events match, so it reads the index instead of sorting.
+ */
+const isDirectChange = or(
+  ne(auditEvents.entity, 'jobs'),
+  sql`${auditEvents.detail} -> 'row' -> 'scheduleId' is null`,
+);
 
 function omitFields(values?: Record<string, unknown>): Record<string, unknown> | undefined {
   return (

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { isJobOverdue } from '@fieldvouch/domain';
 import type { Job, ReportJob, Timeliness } from '@fieldvouch/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import {
   certificates,
@@ -17,6 +17,11 @@ import type { ReportQuery } from './reportQuery';
 
 /** Time zone conversion is slow, so the event loop gets a turn after each batch. */
 const JOB_BATCH_SIZE = 500;
+
+/** With `status` in the WHERE clause, the planner can scan the status index once for each job. */
+const openActionCount = sql`(
+  select count(*) filter (where ${remedialActions.status} = 'open')
+  from ${remedialActions} where ${remedialActions.jobId} = ${jobs.id})`.mapWith(Number);
 
 function getTimeliness(
   { due, firstSignedAt }: Pick<Job, 'due' | 'firstSignedAt'>,
@@ -47,10 +52,7 @@ export async function selectReportJobs(
       firstSignedAt: jobs.firstSignedAt,
       status: jobs.status,
       score: jobs.score,
-      openActionCount: snapshot.$count(
-        remedialActions,
-        and(eq(remedialActions.jobId, jobs.id), eq(remedialActions.status, 'open')),
-      ),
+      openActionCount,
       certificateNumber: certificates.number,
     })
     .from(jobs)
