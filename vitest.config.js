@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -13,6 +14,8 @@ export default defineConfig({
     env: { TZ: 'UTC' },
     // The code under test has no module-level state, so files can share their imports.
     isolate: false,
+    // Uses every core, up to what PostgreSQL's default 100 connections allow.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
